@@ -18,6 +18,8 @@ export interface Scenario {
   sky?: SkyGroup;
   /** Adds a severe alert that expires in 1 hour, and a moderate one, to every place. */
   hasAlerts?: boolean;
+  /** Epoch ms from which the alerts' expiry counts. By default it counts from each request. */
+  alertsIssuedAt?: number;
   weatherKitFault?: SampleFault;
   geoMetFault?: SampleFault;
   radarFault?: SampleFault;
