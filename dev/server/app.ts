@@ -4,6 +4,8 @@ import { cors } from 'hono/cors';
 
 import type { Clock } from '@/core/time';
 
+import { collectionRoutes } from './geomet/collections';
+import { handleFeatureInfo } from './geomet/featureInfo';
 import { parseSampleRequest } from './request';
 import { weatherKitRoutes } from './weatherkit/routes';
 
@@ -18,5 +20,7 @@ export function createSampleServer({ clock = Date }: { clock?: Clock } = {}): Ho
     app.use(path, parseSampleRequest(clock));
   }
   app.route('/api/v1', weatherKitRoutes);
+  app.route('/collections', collectionRoutes);
+  app.get('/geomet', handleFeatureInfo);
   return app;
 }

@@ -1,5 +1,5 @@
 /** Conventions of GeoMet's Web Map Service, shared by the forecast model and the radar. */
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util';
 import { XMLParser } from 'fast-xml-parser';
 import * as v from 'valibot';
 

@@ -1,5 +1,5 @@
 /** app.config.ts loads this file under Node, so it and its imports cannot use the `@/` alias. */
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util';
 
 import { decodePrivateKey } from './privateKey';
 

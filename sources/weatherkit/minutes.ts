@@ -1,5 +1,5 @@
 /** WeatherKit's `forecastNextHour` data set. */
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import * as v from 'valibot';
 
 import { PRECIP_TYPES, type MinuteForecast } from '@/core/forecast/types';

@@ -34,6 +34,9 @@ export function createWeatherKitProvider(
     },
 
     fetchAlertDescription: (alert) =>
-      client.getJson(`/api/v1/weatherAlert/${LANGUAGE}/${alert.id}`, AlertDescriptionSchema),
+      client.getJson(
+        `/api/v1/weatherAlert/${LANGUAGE}/${encodeURIComponent(alert.id)}`,
+        AlertDescriptionSchema,
+      ),
   };
 }

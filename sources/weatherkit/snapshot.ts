@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 
 import { SourceError } from '@/core/errors';
 import { FORECAST_DAY_COUNT, type Conditions, type ForecastSnapshot } from '@/core/forecast/types';

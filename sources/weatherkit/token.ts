@@ -4,6 +4,7 @@ import { base64urlnopad } from '@scure/base';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '@/core/time';
 
+import { isRecent } from '../cooldown';
 import type { WeatherKitCredentials } from './credentials';
 import { decodePrivateKey } from './privateKey';
 
@@ -37,7 +38,7 @@ export function createTokenCache(credentials: WeatherKitCredentials) {
   let cached: { token: string; signedAt: Timestamp } | undefined;
 
   return function getToken(time: Timestamp): string {
-    if (!cached || time < cached.signedAt || time >= cached.signedAt + TOKEN_REUSE_MS) {
+    if (!cached || !isRecent(cached.signedAt, time, TOKEN_REUSE_MS)) {
       cached = { token: signToken(credentials, time), signedAt: time };
     }
     return cached.token;

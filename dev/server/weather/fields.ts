@@ -87,7 +87,7 @@ function getBands(position: Coordinates, time: Timestamp, requestTime: Timestamp
   const point = toAirPoint(position, time);
   const { x, y } = point;
   const bandNoise = 0.2 * getNoise((x - 0.6 * y) / 260, (y + 0.6 * x) / 720, time / HOUR_MS / 20);
-  const naturalWetness = 0.55 * getStorminess(position, time) - 0.33 + bandNoise;
+  const naturalWetness = 0.55 * getStorminess(position, time) - 0.35 + bandNoise;
 
   const { eastKm, northKm, distanceKm, weight } = getStagedOffset(point, requestTime);
   if (weight === 0) return { wetness: naturalWetness, cellFactor: 1 };
@@ -105,9 +105,9 @@ function getBands(position: Coordinates, time: Timestamp, requestTime: Timestamp
 /** Positive where precipitation falls; about -0.2 is overcast and -0.6 is clear. */
 export function getWetness(position: Coordinates, time: Timestamp, requestTime: Timestamp): number {
   const { wetness, cellFactor } = getBands(position, time, requestTime);
-  // Where no cell could reach 0 the cells are skipped, which halves the cost of a radar image.
-  if (wetness < -CELL_AMPLITUDE) return wetness;
-  return wetness + cellFactor * getCellNoise(position, time);
+  // Cells fade out in dry air, where skipping their noise makes a radar image cheaper.
+  const cellWeight = cellFactor * smoothStep(-0.2, -0.06, wetness);
+  return cellWeight === 0 ? wetness : wetness + cellWeight * getCellNoise(position, time);
 }
 
 export function toPrecipitationMmH(wetness: number): number {

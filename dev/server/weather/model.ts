@@ -93,7 +93,7 @@ export function getWeather(
     isDaylight: forced.isDaylight ?? isSunUp(position, time),
     cloudCover,
     precipitationMmH,
-    precipChance: confidence * smoothStep(-0.2, 0.14, wetness),
+    precipChance: confidence * smoothStep(-0.16, 0.16, wetness),
     precipType: temperatureC < SNOW_THRESHOLD_C ? 'snow' : 'rain',
     uvIndex: forced.isDaylight === false ? 0 : getUvIndex(position, time, cloudCover),
     visibilityKm: isFoggy ? 0.4 : (42 - 26 * humidity) / (1 + 0.7 * precipitationMmH),

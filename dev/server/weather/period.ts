@@ -8,7 +8,7 @@ import { getCloudCondition } from '@/sources/geomet/meteorology';
 import type { SampleRequest } from '../request';
 import { getWeather, type SampleWeather } from './model';
 
-const WET_PERIOD_MIN_MM = 0.5;
+const WET_PERIOD_MIN_MM = 0.2;
 
 /** The weather at each whole UTC hour in `[start, end)`. */
 export function getHourlyWeather(
