@@ -22,8 +22,9 @@ export function createAuthorizedClient(
 
   return {
     async getJson(path, schema, options) {
-      const sendRequest = () => {
-        const headers = { Authorization: `Bearer ${getToken(clock.now() + serverOffsetMs)}` };
+      const sendRequest = async () => {
+        const token = await getToken(clock.now() + serverOffsetMs);
+        const headers = { Authorization: `Bearer ${token}` };
         return client.getJson(path, schema, { ...options, headers });
       };
 

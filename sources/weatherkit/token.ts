@@ -1,5 +1,4 @@
 /** Signs WeatherKit's ES256 JSON Web Token in plain JavaScript, because Hermes has no WebCrypto. */
-import { p256 } from '@noble/curves/nist.js';
 import { base64urlnopad } from '@scure/base';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '@/core/time';
@@ -18,7 +17,9 @@ const toUnixSeconds = (time: Timestamp) => Math.floor(time / SECOND_MS);
 const encodeUtf8 = (text: string) => new TextEncoder().encode(text);
 const encodeSegment = (value: object) => base64urlnopad.encode(encodeUtf8(JSON.stringify(value)));
 
-function signToken(credentials: WeatherKitCredentials, time: Timestamp): string {
+async function signToken(credentials: WeatherKitCredentials, time: Timestamp): Promise<string> {
+  // This module sets up three curves when it loads, which must not delay the app's first frame.
+  const { p256 } = await import('@noble/curves/nist.js');
   const { teamId, serviceId, keyId, privateKey } = credentials;
   const issuedAt = time - CLOCK_TOLERANCE_MS;
   const header = { alg: 'ES256', kid: keyId, id: `${teamId}.${serviceId}` };
@@ -37,9 +38,9 @@ function signToken(credentials: WeatherKitCredentials, time: Timestamp): string 
 export function createTokenCache(credentials: WeatherKitCredentials) {
   let cached: { token: string; signedAt: Timestamp } | undefined;
 
-  return function getToken(time: Timestamp): string {
+  return async function getToken(time: Timestamp): Promise<string> {
     if (!cached || !isRecent(cached.signedAt, time, TOKEN_REUSE_MS)) {
-      cached = { token: signToken(credentials, time), signedAt: time };
+      cached = { token: await signToken(credentials, time), signedAt: time };
     }
     return cached.token;
   };

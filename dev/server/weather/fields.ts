@@ -3,8 +3,10 @@
  * fields, so they agree. A rain band is staged relative to `requestTime`, so that it is always
  * about to reach `SAMPLE_POSITION`.
  */
+import { memoize } from 'es-toolkit';
+
 import type { Coordinates } from '@/core/geo';
-import { floorTime, HOUR_MS, MINUTE_MS, type Timestamp } from '@/core/time';
+import { HOUR_MS, MINUTE_MS, type Timestamp } from '@/core/time';
 
 import { SAMPLE_POSITION } from '../../scenario';
 import { getNoise, interpolate, smoothStep } from './math';
@@ -27,6 +29,8 @@ const STAGED_OUTER_RADIUS_KM = 560;
 interface AirPoint {
   x: number;
   y: number;
+  /** Since the Unix epoch. */
+  hours: number;
 }
 
 function toAirPoint({ lat, lon }: Coordinates, time: Timestamp): AirPoint {
@@ -34,12 +38,17 @@ function toAirPoint({ lat, lon }: Coordinates, time: Timestamp): AirPoint {
   return {
     x: lon * KM_PER_DEGREE_LON - DRIFT_EAST_KPH * hours,
     y: lat * KM_PER_DEGREE_LAT - DRIFT_NORTH_KPH * hours,
+    hours,
   };
 }
 
-/** `point` relative to the part of the band's leading edge that will cross `SAMPLE_POSITION`. */
+/** The part of the band's leading edge that will cross `SAMPLE_POSITION`. */
+const getStagedEdge = memoize((stepIndex: number) =>
+  toAirPoint(SAMPLE_POSITION, stepIndex * ONSET_STEP_MS + ONSET_DELAY_MS),
+);
+
 function getStagedOffset(point: AirPoint, requestTime: Timestamp) {
-  const edge = toAirPoint(SAMPLE_POSITION, floorTime(requestTime, ONSET_STEP_MS) + ONSET_DELAY_MS);
+  const edge = getStagedEdge(Math.floor(requestTime / ONSET_STEP_MS));
   const eastKm = point.x - edge.x;
   const northKm = point.y - edge.y;
   const distanceKm = Math.sqrt(eastKm * eastKm + northKm * northKm);
@@ -65,16 +74,15 @@ export function getSlowField(
   return getNoise(x / 3600, y / 2600, FIELD_OFFSETS[name]);
 }
 
+const getSystemNoise = ({ x, y, hours }: AirPoint) => getNoise(x / 1700, y / 1500, hours / 200);
+
 /** From -1 in a high to 1 in a low. */
 export function getStorminess(position: Coordinates, time: Timestamp): number {
-  const { x, y } = toAirPoint(position, time);
-  return getNoise(x / 1700, y / 1500, time / HOUR_MS / 200);
+  return getSystemNoise(toAirPoint(position, time));
 }
 
 /** Rain cells and their ragged edges, from `-CELL_AMPLITUDE` to `CELL_AMPLITUDE`. */
-function getCellNoise(position: Coordinates, time: Timestamp): number {
-  const { x, y } = toAirPoint(position, time);
-  const hours = time / HOUR_MS;
+function getCellNoise({ x, y, hours }: AirPoint): number {
   const noise =
     0.6 * getNoise(x / 62, y / 74, hours / 4) +
     0.28 * getNoise(x / 21, y / 24, hours / 2) +
@@ -83,11 +91,10 @@ function getCellNoise(position: Coordinates, time: Timestamp): number {
 }
 
 /** The wetness before cells are added, and the factor (0 to 1) to add them with. */
-function getBands(position: Coordinates, time: Timestamp, requestTime: Timestamp) {
-  const point = toAirPoint(position, time);
-  const { x, y } = point;
-  const bandNoise = 0.2 * getNoise((x - 0.6 * y) / 260, (y + 0.6 * x) / 720, time / HOUR_MS / 20);
-  const naturalWetness = 0.55 * getStorminess(position, time) - 0.35 + bandNoise;
+function getBands(point: AirPoint, requestTime: Timestamp) {
+  const { x, y, hours } = point;
+  const bandNoise = 0.2 * getNoise((x - 0.6 * y) / 260, (y + 0.6 * x) / 720, hours / 20);
+  const naturalWetness = 0.55 * getSystemNoise(point) - 0.35 + bandNoise;
 
   const { eastKm, northKm, distanceKm, weight } = getStagedOffset(point, requestTime);
   if (weight === 0) return { wetness: naturalWetness, cellFactor: 1 };
@@ -104,10 +111,11 @@ function getBands(position: Coordinates, time: Timestamp, requestTime: Timestamp
 
 /** Positive where precipitation falls; about -0.2 is overcast and -0.6 is clear. */
 export function getWetness(position: Coordinates, time: Timestamp, requestTime: Timestamp): number {
-  const { wetness, cellFactor } = getBands(position, time, requestTime);
+  const point = toAirPoint(position, time);
+  const { wetness, cellFactor } = getBands(point, requestTime);
   // Cells fade out in dry air, where skipping their noise makes a radar image cheaper.
   const cellWeight = cellFactor * smoothStep(-0.2, -0.06, wetness);
-  return cellWeight === 0 ? wetness : wetness + cellWeight * getCellNoise(position, time);
+  return cellWeight === 0 ? wetness : wetness + cellWeight * getCellNoise(point);
 }
 
 export function toPrecipitationMmH(wetness: number): number {

@@ -37,7 +37,7 @@ describe('credentials', () => {
     ['with CRLF', PEM.replaceAll('\n', '\r\n')],
   ])('sign with a key pasted %s', async (_, key) => {
     const credentials = readWeatherKitCredentials({ ...ENV, WEATHERKIT_PRIVATE_KEY: key });
-    const token = createTokenCache(credentials!)(NOW);
+    const token = await createTokenCache(credentials!)(NOW);
 
     const result = await jwtVerify(token, createPublicKey(PEM), { currentDate: new Date(NOW) });
     expect(result.protectedHeader).toEqual({
@@ -68,14 +68,14 @@ describe('credentials', () => {
 });
 
 describe('the token', () => {
-  test('is reused until near its expiry', () => {
+  test('is reused until near its expiry', async () => {
     const getToken = createTokenCache(SAMPLE_CREDENTIALS);
-    expect(getToken(NOW)).toBe(getToken(NOW + 49 * MINUTE_MS));
+    expect(await getToken(NOW)).toBe(await getToken(NOW + 49 * MINUTE_MS));
   });
 
-  test.each([51, -5])('is signed again after the clock moves by %i minutes', (minutes) => {
+  test.each([51, -5])('is signed again after the clock moves by %i minutes', async (minutes) => {
     const getToken = createTokenCache(SAMPLE_CREDENTIALS);
-    expect(getToken(NOW)).not.toBe(getToken(NOW + minutes * MINUTE_MS));
+    expect(await getToken(NOW)).not.toBe(await getToken(NOW + minutes * MINUTE_MS));
   });
 });
 
