@@ -4,8 +4,17 @@ import { set } from 'es-toolkit/compat';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { formatAlertExpiry } from '@/core/alerts/labels';
 import { SourceError } from '@/core/errors';
+import { deriveDaylight } from '@/core/forecast/daylight';
+import { deriveDays } from '@/core/forecast/days';
+import { deriveHours } from '@/core/forecast/hours';
+import { selectMoment } from '@/core/forecast/moment';
+import { deriveNextHour } from '@/core/forecast/nextHour';
+import { deriveReadings } from '@/core/forecast/readings';
 import { readSnapshot, writeSnapshot } from '@/core/forecast/snapshotCache';
+import { deriveSummary } from '@/core/forecast/summary';
+import { deriveWind } from '@/core/forecast/wind';
 import { SAMPLE_CREDENTIALS } from '@/dev/credentials';
 import { createForecastProvider } from '@/sources/forecastProvider';
 import { createWeatherKitProvider } from '@/sources/weatherkit/provider';
@@ -77,6 +86,24 @@ function mutateBodies(originalBodies: Map<string, string>, mutationList) {
   return bodies;
 }
 
+/** Every string that the Forecast screen derives from `snapshot`. */
+function getScreenText(snapshot): string {
+  const { fetchedAt: now, timezone } = snapshot;
+  const options = { units: 'imperial', uses24HourClock: false } as const;
+  const moment = selectMoment(snapshot, now)!;
+  const views = {
+    summary: deriveSummary(moment, options.units),
+    wind: deriveWind(moment.conditions, options.units),
+    readings: deriveReadings(moment.conditions, options.units),
+    nextHour: deriveNextHour(snapshot.minutes, now, options.units),
+    days: deriveDays(snapshot.daily, moment.date, options.units),
+    hours: deriveHours(snapshot, moment.date, moment, options),
+    daylight: deriveDaylight(snapshot, moment, now, options),
+    alerts: snapshot.alerts.map((alert) => formatAlertExpiry(alert, now, timezone, options)),
+  };
+  return Object.values(flattenObject(views)).join('\n');
+}
+
 async function expectValidSnapshot(snapshot, place) {
   const numbers = Object.values(flattenObject(snapshot)).filter(
     (value) => typeof value === 'number',
@@ -86,6 +113,7 @@ async function expectValidSnapshot(snapshot, place) {
   const times: number[] = snapshot.hourly.map(({ time }) => time);
   expect(times).toEqual(uniq(times).sort((left, right) => left - right));
   expect(snapshot.daily.length).toBeLessThanOrEqual(7);
+  expect(getScreenText(snapshot)).not.toMatch(/NaN|undefined|Invalid Date/);
 
   const cache = createMemoryStore();
   await writeSnapshot(cache, snapshot);
