@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { useSettings } from '@/state/hooks';
+
+import { AlertAnnouncer } from '../alerts/AlertAnnouncer';
+import { ToastHost } from './ToastHost';
+
+export function RootStack() {
+  const { isOnboarded } = useSettings();
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+          <Stack.Screen name="search" options={{ animation: 'fade' }} />
+          <Stack.Screen name="alert" />
+          <Stack.Screen name="place/[id]" options={{ animation: 'none' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+      <AlertAnnouncer />
+    </>
+  );
+}
