@@ -1,0 +1,13 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Rainvane',
+  slug: 'rainvane-preview',
+  scheme: 'rainvane',
+  version,
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+  web: { output: 'single' },
+  experiments: { reactCompiler: true },
+  extra: { router: { sitemap: false } },
+};

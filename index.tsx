@@ -1,0 +1,40 @@
+/** The production entry: the real services, on iOS and Android. */
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create as createAxios } from 'axios';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { RefreshControl } from 'react-native';
+
+import { createFileCache } from '@/device/fileCache';
+import { deviceLocation } from '@/device/location';
+import { deviceSystem } from '@/device/system';
+import { createSources } from '@/sources/createSources';
+import type { Services } from '@/state/services';
+
+import { Root } from './Root';
+
+const { extra, version } = Constants.expoConfig ?? {};
+const clock = { now: Date.now };
+const cache = createFileCache();
+
+// GeoMet's usage policy asks for a descriptive agent. It names the app, not the device.
+const headers = { 'User-Agent': `Rainvane/${version}` };
+
+const services: Services = {
+  ...createSources({
+    clock,
+    cache,
+    credentials: extra?.weatherKit,
+    createAxiosInstance: (baseURL) => createAxios({ baseURL, headers }),
+  }),
+  clock,
+  cache,
+  storage: AsyncStorage,
+  system: deviceSystem,
+  location: deviceLocation,
+  RefreshControl,
+};
+
+registerRootComponent(() => <Root services={services} />);

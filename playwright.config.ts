@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions, PHONE } from './scripts/browser';
+
+const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: '100%',
+  retries: 0,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: { ...PHONE, baseURL, launchOptions: getLaunchOptions() },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'contract', testDir: 'test/contract', testMatch: '*.spec.ts' },
+  ],
+  webServer: {
+    command: 'npm run preview',
+    url: baseURL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 300_000,
+  },
+});
