@@ -3,6 +3,7 @@ import type { ForecastSource } from './forecast/types';
 export const ATTRIBUTION_URLS = {
   appleWeather: 'https://developer.apple.com/weatherkit/data-source-attribution/',
   eccc: 'https://eccc-msc.github.io/open-data/licence/readme_en/',
+  openStreetMap: 'https://www.openstreetmap.org/copyright',
   geoNames: 'https://www.geonames.org/about.html',
 };
 

@@ -1,7 +1,6 @@
 /** Combines two forecast sources, so that the secondary serves when the primary refuses. */
 import { getFailureKind } from '@/core/errors';
-import type { ForecastOptions, ForecastProvider } from '@/core/forecast/types';
-import type { Place } from '@/core/places/types';
+import type { ForecastProvider } from '@/core/forecast/types';
 import { MINUTE_MS, type Clock } from '@/core/time';
 
 import { createCooldown } from './cooldown';
@@ -21,30 +20,17 @@ export function createFallbackProvider(
   clock: Clock,
 ): ForecastProvider {
   const cooldown = createCooldown(clock, COOLDOWN_MS);
-  let probe: Promise<unknown> | undefined;
-
-  /** Resolves to `undefined` if the secondary has to serve. */
-  async function fetchPrimary(place: Place, options: ForecastOptions) {
-    if (cooldown.isActive()) return undefined;
-    try {
-      return await primary.fetchForecast(place, options);
-    } catch (error) {
-      if (!shouldFallBack(error)) throw error;
-      if (getFailureKind(error) === 'refused') cooldown.start();
-      return undefined;
-    }
-  }
 
   return {
     async fetchForecast(place, options) {
-      // A poll asks for every place at once. Hidden places wait for the first answer, so that a
-      // refusal costs one request instead of one for each place.
-      if (probe && !options.isVisible) await probe;
-      const request = fetchPrimary(place, options);
-      probe ??= Promise.allSettled([request]).then(() => {
-        probe = undefined;
-      });
-      return (await request) ?? secondary.fetchForecast(place, options);
+      if (cooldown.isActive()) return secondary.fetchForecast(place, options);
+      try {
+        return await primary.fetchForecast(place, options);
+      } catch (error) {
+        if (!shouldFallBack(error)) throw error;
+        if (getFailureKind(error) === 'refused') cooldown.start();
+        return secondary.fetchForecast(place, options);
+      }
     },
 
     fetchAlertDescription: primary.fetchAlertDescription,

@@ -1,5 +1,5 @@
 import type { City } from '@/core/places/types';
-import { useIsStarred, usePlaceActions } from '@/state/places/hooks';
+import { useStarredPlaceAt, usePlaceActions } from '@/state/places/hooks';
 
 import { playSelectionHaptic } from './haptics';
 import { IconButton } from './IconButton';
@@ -12,19 +12,20 @@ interface StarButtonProps {
 }
 
 export function StarButton({ city, color, starredColor, size }: StarButtonProps) {
-  const isStarred = useIsStarred(city);
-  const { toggleStar } = usePlaceActions();
+  const starredPlace = useStarredPlaceAt(city);
+  const { starCity, removePlace } = usePlaceActions();
 
   function handlePress() {
     playSelectionHaptic();
-    toggleStar(city);
+    if (starredPlace) removePlace(starredPlace.id);
+    else starCity(city);
   }
 
   return (
     <IconButton
-      label={`${isStarred ? 'Unstar' : 'Star'} ${city.name}`}
-      icon={isStarred ? 'star' : 'star-outline'}
-      color={isStarred ? starredColor : color}
+      label={`${starredPlace ? 'Unstar' : 'Star'} ${city.name}`}
+      icon={starredPlace ? 'star' : 'star-outline'}
+      color={starredPlace ? starredColor : color}
       size={size}
       onPress={handlePress}
     />

@@ -28,3 +28,11 @@ export function formatAlertExpiry(
 export function getAlertLink({ detailsUrl }: Alert): string | undefined {
   return detailsUrl && /^https:\/\/[^\s/]\S*$/i.test(detailsUrl) ? detailsUrl : undefined;
 }
+
+/** A line of teletype width that stops mid-sentence, before a line that is not a list item. */
+const HARD_WRAPPED_LINE = /^(.{48,79}[^.:!?\s]) *\r?\n(?= *[^\s*-])/gm;
+
+/** Removes the line breaks of fixed-width text so that it wraps to the screen. No word changes. */
+export function unwrapLines(description: string): string {
+  return description.replace(HARD_WRAPPED_LINE, '$1 ');
+}

@@ -1,12 +1,15 @@
 /** What the user reads after each kind of failure. */
 import type { FailureKind } from '../errors';
 
+/** A deferred place loads as soon as it is shown, so that is no failure to the user. */
+export type ReportedFailure = Exclude<FailureKind, 'deferred'>;
+
 interface FailureText {
   /** With `advice`, replaces the forecast when nothing is cached. */
   title: string;
   advice: string;
   /** Starts the banner over a cached forecast, as in "Offline, updated 09:32". */
-  bannerPrefix?: string;
+  bannerPrefix: string;
 }
 
 const UNAVAILABLE_TEXT: FailureText = {
@@ -15,7 +18,7 @@ const UNAVAILABLE_TEXT: FailureText = {
   bannerPrefix: "Can't refresh",
 };
 
-export const FAILURE_TEXTS: Record<FailureKind, FailureText> = {
+export const FAILURE_TEXTS: Record<ReportedFailure, FailureText> = {
   offline: {
     title: 'No connection',
     advice: 'The forecast will load as soon as you are back online.',
@@ -28,5 +31,4 @@ export const FAILURE_TEXTS: Record<FailureKind, FailureText> = {
   },
   refused: UNAVAILABLE_TEXT,
   malformed: UNAVAILABLE_TEXT,
-  deferred: { title: 'Not loaded yet', advice: 'This forecast loads when you open it.' },
 };

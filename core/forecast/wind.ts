@@ -2,7 +2,7 @@ import { joinParts } from '../text';
 import { MISSING_VALUE, roundSpeed, UNIT_LABELS, type Units } from '../units';
 import type { Conditions } from './types';
 
-const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+export const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const CARDINAL_NAMES: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
 export interface WindView {

@@ -1,10 +1,15 @@
 import { AxiosError, create as createAxios, type AxiosInstance } from 'axios';
-import { pick } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object';
 
 import { usePreviewStore } from '../previewStore';
 import { SCENARIO_HEADER, TIME_HEADER } from '../scenario';
 
-const SCENARIO_KEYS = ['sky', 'hasAlerts', 'weatherKitFault', 'geoMetFault', 'radarFault'] as const;
+const CLIENT_ONLY_KEYS = [
+  'isOffline',
+  'locationMode',
+  'wasPermissionRequested',
+  'position',
+] as const;
 
 /** Sends a provider's requests to the sample server, with the page's time and scenario. */
 export function createSampleAxios(): AxiosInstance {
@@ -15,7 +20,7 @@ export function createSampleAxios(): AxiosInstance {
     const state = usePreviewStore.getState();
     if (state.isOffline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     config.headers.set(TIME_HEADER, Date.now());
-    config.headers.set(SCENARIO_HEADER, JSON.stringify(pick(state, SCENARIO_KEYS)));
+    config.headers.set(SCENARIO_HEADER, JSON.stringify(omit(state, CLIENT_ONLY_KEYS)));
     return config;
   });
   return instance;

@@ -2,6 +2,7 @@
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import type { Alert } from '@/core/alerts/types';
+import { getFailureKind } from '@/core/errors';
 import { isSnapshotFresh, refreshSnapshot } from '@/core/forecast/refresh';
 import { pruneSnapshots, readSnapshot, writeSnapshot } from '@/core/forecast/snapshotCache';
 import type { ForecastSnapshot } from '@/core/forecast/types';
@@ -60,11 +61,22 @@ export function createForecastClient(
   }
 
   /** Joins a request that is already in flight. Never rejects: the query holds the failure. */
+  async function fetchSnapshot(place: Place) {
+    await queryClient.invalidateQueries({ queryKey: getQueryKey(place), refetchType: 'none' });
+    await queryClient.prefetchQuery(getQueryOptions(place));
+  }
+
+  function isResultIncomplete(place: Place): boolean {
+    const error = queryClient.getQueryState(getQueryKey(place))?.error;
+    return error ? getFailureKind(error) === 'deferred' : getSnapshot(place)?.isPartial === true;
+  }
+
   async function refreshPlace(place: Place, policy: RefreshPolicy) {
     await restoreSnapshot(place);
     if (!isRefreshDue(place, policy)) return;
-    await queryClient.invalidateQueries({ queryKey: getQueryKey(place), refetchType: 'none' });
-    await queryClient.prefetchQuery(getQueryOptions(place));
+    await fetchSnapshot(place);
+    // The request may have started before the place became visible.
+    if (isPlaceVisible(place) && isResultIncomplete(place)) await fetchSnapshot(place);
   }
 
   /** Downloads the full text of `alert` into the snapshot, where it stays available offline. */

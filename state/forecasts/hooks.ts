@@ -4,7 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { selectActiveAlerts, sortAlerts } from '@/core/alerts/active';
 import type { Alert } from '@/core/alerts/types';
-import { getFailureKind, type FailureKind } from '@/core/errors';
+import { getFailureKind } from '@/core/errors';
+import type { ReportedFailure } from '@/core/forecast/failureText';
 import { selectMoment, type ForecastMoment } from '@/core/forecast/moment';
 import { deriveSummary, type ForecastSummary } from '@/core/forecast/summary';
 import type { ForecastSnapshot } from '@/core/forecast/types';
@@ -19,7 +20,7 @@ import { useLocationActions, usePlace, usePlaces } from '../places/hooks';
 export interface PlaceForecast {
   snapshot?: ForecastSnapshot;
   /** Why the snapshot is missing or could not be refreshed. */
-  failure?: FailureKind;
+  failure?: ReportedFailure;
   /** `true` if an absence of alerts in `snapshot` proves nothing. */
   areAlertsUnknown: boolean;
 }
@@ -43,7 +44,7 @@ export function usePlaceForecast(placeId: string | undefined): PlaceForecast {
   const requestFailure = query?.error ? getFailureKind(query.error) : undefined;
   const failure = snapshot && !isOnline ? 'offline' : requestFailure;
   const areAlertsUnknown = failure !== undefined || snapshot?.areAlertsChecked === false;
-  return { snapshot, failure, areAlertsUnknown };
+  return { snapshot, failure: failure === 'deferred' ? undefined : failure, areAlertsUnknown };
 }
 
 export function useMoment(snapshot: ForecastSnapshot | undefined): ForecastMoment | undefined {

@@ -18,10 +18,14 @@ export function startRefreshScheduler(stores: Stores, forecasts: ForecastClient)
   const { system, places, location } = stores;
   const refreshQueue = pLimit(MAX_CONCURRENT_REFRESHES);
   let pollTimer: ReturnType<typeof setInterval> | undefined;
+  let isPermissionChecked = false;
+
+  // Waiting for the permission check keeps a position from being sent after a revocation.
+  const canRefresh = () => system.getState().isForeground && isPermissionChecked;
 
   function refreshShownPlace(policy: RefreshPolicy) {
     const place = getShownPlace(stores);
-    if (place && system.getState().isForeground) void forecasts.refreshPlace(place, policy);
+    if (place && canRefresh()) void forecasts.refreshPlace(place, policy);
   }
 
   async function refreshAllPlaces(policy: RefreshPolicy) {
@@ -34,18 +38,20 @@ export function startRefreshScheduler(stores: Stores, forecasts: ForecastClient)
         await forecasts.restoreSnapshot(place);
       }
       void refreshQueue(async () => {
-        const isStillNeeded = system.getState().isForeground && listPlaces(stores).includes(place);
+        const isStillNeeded = canRefresh() && listPlaces(stores).includes(place);
         if (isStillNeeded) await forecasts.refreshPlace(place, policy);
       });
     }
   }
 
-  function handleForeground(isForeground: boolean) {
+  async function handleForeground(isForeground: boolean) {
     clearInterval(pollTimer);
+    isPermissionChecked = false;
     if (!isForeground) return;
     pollTimer = setInterval(() => refreshAllPlaces('always'), ALERT_POLL_INTERVAL_MS);
-    void location.getState().actions.refreshLocation();
-    void refreshAllPlaces('if-stale-or-failed');
+    await location.getState().actions.refreshLocation();
+    isPermissionChecked = true;
+    await refreshAllPlaces('if-stale-or-failed');
   }
 
   function handleConnectivity(isOnline: boolean) {
@@ -59,7 +65,7 @@ export function startRefreshScheduler(stores: Stores, forecasts: ForecastClient)
   ];
 
   void forecasts.retainPlaces(listRetainedPlaces());
-  handleForeground(system.getState().isForeground);
+  void handleForeground(system.getState().isForeground);
 
   return combineSubscriptions([
     () => clearInterval(pollTimer),

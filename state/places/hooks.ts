@@ -35,8 +35,8 @@ export const useHasLocationFailed = () =>
 
 export const useStarredPlaces = () => usePlaceList((list) => list.starred);
 
-export const useIsStarred = (position: Coordinates) =>
-  usePlaceList((list) => findStarredPlace(list, position) !== undefined);
+export const useStarredPlaceAt = (position: Coordinates) =>
+  usePlaceList((list) => findStarredPlace(list, position));
 
 export const useLastRemovedPlace = () =>
   useStore(useApp().stores.places, (state) => state.removals.at(-1)?.place);

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   findSavedPlace,
-  findStarredPlace,
   MAX_STARRED_PLACES,
   movePlace,
   openPlace,
@@ -33,7 +32,7 @@ interface PlacesState {
 interface PlaceActions {
   selectPlace(id: string): void;
   openCity(city: City): void;
-  toggleStar(city: City): void;
+  starCity(city: City): void;
   movePlace(fromIndex: number, toIndex: number): void;
   removePlace(id: string): void;
   undoRemoval(): void;
@@ -65,9 +64,7 @@ export function createPlacesStore(services: Services, notices: NoticeStore, init
       openCity: (city) => set({ list: openPlace(get().list, resolvePlace(city)) }),
       movePlace: (fromIndex, toIndex) => set({ list: movePlace(get().list, fromIndex, toIndex) }),
 
-      toggleStar(city) {
-        const starredPlace = findStarredPlace(get().list, city);
-        if (starredPlace) return actions.removePlace(starredPlace.id);
+      starCity(city) {
         const result = starPlace(get().list, resolvePlace(city));
         set({ list: result.list });
         reportLimit(result);

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { unwrapLines } from '@/core/alerts/labels';
 import type { Alert } from '@/core/alerts/types';
 import type { Place } from '@/core/places/types';
 import { useAlertDescription } from '@/state/forecasts/hooks';
@@ -19,7 +20,8 @@ export function AlertDescription({ alert, place }: { alert: Alert; place: Place 
   const { hasFailed, retry } = useAlertDescription(place, alert);
 
   if (alert.description !== undefined) {
-    const lines = (alert.description || 'The agency gave no further details.').split('\n');
+    const text = unwrapLines(alert.description) || 'The agency gave no further details.';
+    const lines = text.split('\n');
     return (
       <Card style={styles.card}>
         {chunk(lines, MAX_LINES_PER_VIEW).map((viewLines, index) => (

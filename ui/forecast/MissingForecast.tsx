@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { FailureKind } from '@/core/errors';
-import { FAILURE_TEXTS } from '@/core/forecast/failureText';
+import { FAILURE_TEXTS, type ReportedFailure } from '@/core/forecast/failureText';
 import { CURRENT_PLACE_ID } from '@/core/places/types';
 import { useHasLocationFailed } from '@/state/places/hooks';
 import { ON_SKY } from '@/theme/colors';
@@ -11,7 +10,7 @@ import { Message } from '../Message';
 
 interface MissingForecastProps {
   placeId: string;
-  failure?: FailureKind;
+  failure?: ReportedFailure;
   onRetry(): void;
 }
 

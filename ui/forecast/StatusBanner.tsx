@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { FailureKind } from '@/core/errors';
-import { FAILURE_TEXTS } from '@/core/forecast/failureText';
+import { FAILURE_TEXTS, type ReportedFailure } from '@/core/forecast/failureText';
 import type { DisplayOptions } from '@/core/settings';
 import type { Timestamp } from '@/core/time';
 import { formatUpdateTime } from '@/core/timeFormat';
@@ -13,7 +12,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 interface StatusBannerProps {
-  failure?: FailureKind;
+  failure?: ReportedFailure;
   fetchedAt: Timestamp;
   options: DisplayOptions;
 }

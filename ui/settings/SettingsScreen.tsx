@@ -45,6 +45,12 @@ const DATA_SOURCES = [
     subtitle: 'City list on this device, CC BY 4.0',
     url: ATTRIBUTION_URLS.geoNames,
   },
+  {
+    icon: 'time',
+    title: '© OpenStreetMap contributors',
+    subtitle: 'Time zones of remote areas, ODbL',
+    url: ATTRIBUTION_URLS.openStreetMap,
+  },
 ] as const;
 
 export function SettingsScreen() {

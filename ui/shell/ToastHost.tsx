@@ -1,14 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import { joinParts } from '@/core/text';
 import { useNotice } from '@/state/hooks';
 import { useLastRemovedPlace, usePlaceActions } from '@/state/places/hooks';
 import { createThemedStyles } from '@/theme/appearance';
-import { CARD_RADIUS, GUTTER } from '@/theme/layout';
+import { CARD_RADIUS, GUTTER, MIN_TOUCH_SIZE } from '@/theme/layout';
 
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { useLayout } from '../useLayout';
 
 /** Shows the current notice, or else the latest removal that can be undone. */
@@ -27,7 +28,7 @@ function ToastPill({ text, onUndo }: { text: string; onUndo?(): void }) {
   const { contentBottom, forecastWidth } = useLayout();
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 
-  // The library delivers no touch to the toast's content, so the whole toast is the Undo button.
+  // The library may deliver no touch to the toast's content, so a press anywhere on it undoes.
   return (
     <Toast
       visible
@@ -43,11 +44,11 @@ function ToastPill({ text, onUndo }: { text: string; onUndo?(): void }) {
         {text}
       </Text>
       {onUndo && (
-        <View role="button" tabIndex={-1}>
+        <Touchable label="Undo" onPress={onUndo} style={styles.undo}>
           <Text variant="bodyBold" tone="onSkyAccent">
             Undo
           </Text>
-        </View>
+        </Touchable>
       )}
     </Toast>
   );
@@ -60,10 +61,10 @@ const useStyles = createThemedStyles((palette) => ({
     gap: 12,
     marginHorizontal: 0,
     paddingHorizontal: 22,
-    paddingVertical: 13,
     borderRadius: CARD_RADIUS,
     backgroundColor: palette.toast,
     boxShadow: palette.floatingShadow,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 13 },
+  undo: { minWidth: MIN_TOUCH_SIZE, paddingVertical: 13, pointerEvents: 'auto' },
 }));

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { PRESSURE_TRENDS } from '@/core/forecast/types';
+import { COMPASS_POINTS } from '@/core/forecast/wind';
 import { lenientArray, lenientOptional } from '@/core/schema';
 
 import {
@@ -18,7 +19,6 @@ import {
 import { getIconCondition } from './icons';
 
 const HPA_PER_KPA = 10;
-const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 type OptionalSchema<TOutput> = v.GenericSchema<unknown, TOutput | undefined>;
 

@@ -12,12 +12,13 @@ export async function getCenter(locator: Locator) {
 
 /**
  * Drags a finger from `start` by `dx` and `dy`, and awaits `beforeRelease` with it still down.
+ * `holdMs` rests the finger first: after a fling, Chromium swallows the next tap.
  * Explicit timestamps keep the release velocity independent of the machine's load.
  */
 export async function dragByTouch(
   page: Page,
   start,
-  { dx = 0, dy = 0, beforeRelease = undefined },
+  { dx = 0, dy = 0, holdMs = 0, beforeRelease = undefined },
 ) {
   const session = await page.context().newCDPSession(page);
   const startMs = Date.now();
@@ -37,7 +38,7 @@ export async function dragByTouch(
     ]);
   }
   await beforeRelease?.();
-  await sendTouch('touchEnd', STEP_COUNT, []);
+  await sendTouch('touchEnd', STEP_COUNT + holdMs / STEP_MS, []);
   await session.detach();
 }
 

@@ -31,8 +31,6 @@ function configurePanGesture(gesture: CarouselPanGesture) {
   gesture.activeOffsetX([-20, 20]).failOffsetY([-14, 14]);
 }
 
-const getPageKey = (placeId: string) => placeId;
-
 export function PlaceCarousel({ width }: { width: number }) {
   const placeIds = usePlaceIds();
   const shownPlaceId = useShownPlaceId();
@@ -62,7 +60,6 @@ export function PlaceCarousel({ width }: { width: number }) {
     <Carousel
       ref={carouselRef}
       data={placeIds}
-      keyExtractor={getPageKey}
       defaultIndex={Math.min(initialIndex, placeIds.length - 1)}
       itemSize={width}
       loop={false}
@@ -71,7 +68,9 @@ export function PlaceCarousel({ width }: { width: number }) {
       onSnapToItem={handleSnap}
       style={styles.carousel}
       renderItem={({ item: placeId, index }) => (
+        // The carousel's own `keyExtractor` leaves a reordered page at its old offset.
         <PlacePage
+          key={placeId}
           placeId={placeId}
           visibility={getVisibility(index)}
           otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}

@@ -1,0 +1,125 @@
+import { PLACES, TWENTY_PLACES } from '../support/cities';
+import { launchApp, restartApp } from './support/app';
+import { expect, test } from './support/fixtures';
+import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
+import { getButton, getChip, getConditions, getHeading, getReading } from './support/locators';
+import { editWeatherKit, recordRequests } from './support/network';
+
+async function expectShownPlace(page, name) {
+  await expect(getChip(page, name)).toHaveAttribute('aria-selected', 'true');
+  await expect(getHeading(page)).toHaveText(name);
+  await expect(getConditions(page)).toBeInViewport({ ratio: 1 });
+}
+
+async function launchOnPlace(page, selectedId) {
+  await launchApp(page, { places: [PLACES.buffalo, PLACES.winnipeg, PLACES.paris], selectedId });
+  await expect(getChip(page, 'Paris')).toContainText('°');
+  await expectShownPlace(page, PLACES[selectedId].name);
+}
+
+test('a tap on a distant chip shows its forecast without a request', async ({ page }) => {
+  await launchApp(page, { places: TWENTY_PLACES });
+  await expect(page.getByRole('tab', { name: /degrees/ })).toHaveCount(21);
+  const requests = recordRequests(page);
+  await getChip(page, 'Lima').tap();
+
+  await expectShownPlace(page, 'Lima');
+  expect(requests).toEqual([]);
+});
+
+test('the selected chip is scrolled into view at launch', async ({ page }) => {
+  await launchApp(page, { places: TWENTY_PLACES.slice(0, 8), selectedId: 'auckland' });
+
+  await expect(getChip(page, 'Auckland')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe shows the neighbor under the finger, then selects it', async ({ page }) => {
+  await launchOnPlace(page, 'winnipeg');
+  const beforeRelease = () => expect(page.getByText('Île-de-France')).toBeInViewport();
+  await dragByTouch(page, { x: 330, y: 250 }, { dx: -260, beforeRelease });
+
+  await expectShownPlace(page, 'Paris');
+});
+
+for (const [pointer, drag] of Object.entries({ touch: dragByTouch, mouse: dragByMouse })) {
+  test(`a ${pointer} swipe from an alert banner switches place and opens nothing`, async ({
+    page,
+  }) => {
+    await launchOnPlace(page, 'buffalo');
+    const { y } = await getCenter(getButton(page, /, Severe, /));
+    await drag(page, { x: 330, y }, { dx: -260 });
+
+    await expectShownPlace(page, 'Winnipeg');
+  });
+}
+
+test('a drag on the hourly cells scrolls them and keeps the place', async ({ page }) => {
+  await launchOnPlace(page, 'winnipeg');
+  const { y } = await getCenter(getReading(page, /^Now, /));
+  await dragByTouch(page, { x: 330, y }, { dx: -260 });
+
+  await expect(getReading(page, /^Now, /)).not.toBeInViewport();
+  await expectShownPlace(page, 'Winnipeg');
+});
+
+test('the wheel scrolls the hourly cells and keeps the place', async ({ page }) => {
+  await launchOnPlace(page, 'winnipeg');
+  await getReading(page, /^Now, /).hover();
+  await page.mouse.wheel(200, 0);
+
+  await expect(getReading(page, /^Now, /)).not.toBeInViewport();
+  await expectShownPlace(page, 'Winnipeg');
+});
+
+test('scrolling 200 pt with 40 pt of drift keeps the place and the chips', async ({ page }) => {
+  await launchOnPlace(page, 'winnipeg');
+  await dragByTouch(page, { x: 200, y: 400 }, { dx: -40, dy: -200 });
+
+  await expect(getHeading(page)).not.toBeInViewport();
+  await expect(getHeading(page)).toHaveText('Winnipeg');
+  await expect(getChip(page, 'Winnipeg')).toBeInViewport();
+});
+
+test('rotation keeps the page in step with the chips', async ({ page }) => {
+  await launchOnPlace(page, 'paris');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expectShownPlace(page, 'Paris');
+
+  await getChip(page, 'Winnipeg').tap();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expectShownPlace(page, 'Winnipeg');
+});
+
+test('two Portlands keep their own weather when the first response comes last', async ({
+  page,
+}) => {
+  let releaseOregon;
+  const oregonGate = new Promise((resolve) => (releaseOregon = resolve));
+  await editWeatherKit(page, async (json, url) => {
+    const isOregon = url.includes(`/${PLACES.portlandOregon.lat}/`);
+    json.currentWeather.temperature = isOregon ? 12 : -3;
+    if (isOregon) await oregonGate;
+  });
+  const places = [PLACES.portlandOregon, PLACES.portlandMaine];
+  await launchApp(page, { places, selectedId: 'portlandOregon' });
+
+  await getChip(page, 'Portland, Maine').tap();
+  await expect(getConditions(page)).toHaveAccessibleName(/^-3 degrees/);
+  releaseOregon();
+  await expect(getChip(page, 'Portland, Oregon')).toContainText('12°');
+  await expect(getConditions(page)).toHaveAccessibleName(/^-3 degrees/);
+});
+
+test('a place link opens that place, and the selection survives a restart', async ({ page }) => {
+  await launchApp(page, { places: [PLACES.paris, PLACES.tokyo], path: '/place/tokyo' });
+  await expectShownPlace(page, 'Tokyo');
+
+  await restartApp(page);
+  await expectShownPlace(page, 'Tokyo');
+});
+
+test('a link to an unknown place opens the current location', async ({ page }) => {
+  await launchApp(page, { places: [PLACES.paris], selectedId: 'paris', path: '/place/deleted' });
+
+  await expect(getHeading(page)).toHaveText('Chicago');
+});
