@@ -8,7 +8,7 @@ import { findStarredPlace, listSavedPlaces, type PlaceList } from '@/core/places
 import { CURRENT_PLACE_ID, type City, type Place } from '@/core/places/types';
 
 import { useApp } from '../app';
-import { getShownPlaceId, listPlaceIds } from './selectors';
+import { getShownPlaceId, listPlaceIds, readShownPlaceId } from './selectors';
 
 function usePlaceList<TValue>(selector: (list: PlaceList) => TValue): TValue {
   return useStore(
@@ -49,6 +49,17 @@ export function usePlaceIds(): string[] {
 export function useShownPlaceId(): string | undefined {
   const permission = useLocationPermission();
   return usePlaceList((list) => getShownPlaceId(list, permission));
+}
+
+export function useIsShownPlace(id: string): boolean {
+  const permission = useLocationPermission();
+  return usePlaceList((list) => getShownPlaceId(list, permission) === id);
+}
+
+/** For event handlers: reads the selection without subscribing to it. */
+export function useGetShownPlaceId(): () => string | undefined {
+  const { stores } = useApp();
+  return () => readShownPlaceId(stores);
 }
 
 /** Every place that has coordinates. */

@@ -26,7 +26,11 @@ export function listPlaces({ places, location }: Stores): Place[] {
   return currentPlace ? [currentPlace, ...savedPlaces] : savedPlaces;
 }
 
+export function readShownPlaceId({ places, location }: Stores): string | undefined {
+  return getShownPlaceId(places.getState().list, location.getState().permission);
+}
+
 export function getShownPlace(stores: Stores): Place | undefined {
-  const id = getShownPlaceId(stores.places.getState().list, stores.location.getState().permission);
+  const id = readShownPlaceId(stores);
   return listPlaces(stores).find((place) => place.id === id);
 }

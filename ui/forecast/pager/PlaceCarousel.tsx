@@ -1,8 +1,8 @@
 /**
- * Every place keeps its rendered page, so a switch to any of them only reveals it. Only the shown
- * page and its two neighbors are laid out and have native views.
+ * Every place keeps its rendered page, so a switch to any of them only reveals it. The carousel
+ * itself does not subscribe to the selection, which would re-render all of its items.
  */
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Carousel,
@@ -10,19 +10,19 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import { useDebounce } from 'use-debounce';
 
 import { findOtherPlaceAlert } from '@/core/alerts/active';
 import { useAllActiveAlerts } from '@/state/forecasts/hooks';
-import { usePlaceIds, useShownPlaceId } from '@/state/places/hooks';
+import { useGetShownPlaceId, usePlaceIds, useShownPlaceId } from '@/state/places/hooks';
 import { TRANSITION_MS } from '@/theme/layout';
 
 import { useSwitchPlace } from '../../useSwitchPlace';
-import type { PageVisibility } from './pageVisibility';
 import { PlacePage } from './PlacePage';
-
-/** Neighbors are laid out this long after a switch, which keeps them out of its first frame. */
-const NEIGHBOR_DELAY_MS = 100;
+import {
+  createSettledIndexStore,
+  SETTLE_DELAY_MS,
+  type SettledIndexStore,
+} from './settledIndexStore';
 
 const SNAP_ANIMATION: CarouselAnimation = { type: 'timing', duration: TRANSITION_MS };
 
@@ -33,51 +33,66 @@ function configurePanGesture(gesture: CarouselPanGesture) {
 
 export function PlaceCarousel({ width }: { width: number }) {
   const placeIds = usePlaceIds();
-  const shownPlaceId = useShownPlaceId();
+  const getShownPlaceId = useGetShownPlaceId();
   const alerts = useAllActiveAlerts();
   const switchPlace = useSwitchPlace();
   const carouselRef = useRef<CarouselRef>(null);
-
-  const shownIndex = placeIds.findIndex((id) => id === shownPlaceId);
-  const [initialIndex] = useState(shownIndex);
-  const [settledIndex] = useDebounce(shownIndex, NEIGHBOR_DELAY_MS);
-
-  useEffect(() => {
-    carouselRef.current?.scrollTo({ index: shownIndex, animated: false });
-  }, [shownIndex, placeIds]);
-
-  function getVisibility(index: number): PageVisibility {
-    if (index === shownIndex) return 'shown';
-    return Math.abs(index - settledIndex) <= 1 ? 'adjacent' : 'hidden';
-  }
+  const [settledIndexStore] = useState(createSettledIndexStore);
+  const [initialIndex] = useState(() => placeIds.findIndex((id) => id === getShownPlaceId()));
+  const isFirstRender = useDeferredValue(false, true);
 
   function handleSnap(index: number) {
     const placeId = placeIds[index];
-    if (placeId && placeId !== shownPlaceId) switchPlace(placeId);
+    if (placeId && placeId !== getShownPlaceId()) switchPlace(placeId);
   }
 
   return (
-    <Carousel
-      ref={carouselRef}
-      data={placeIds}
-      defaultIndex={Math.min(initialIndex, placeIds.length - 1)}
-      itemSize={width}
-      loop={false}
-      animation={SNAP_ANIMATION}
-      onConfigurePanGesture={configurePanGesture}
-      onSnapToItem={handleSnap}
-      style={styles.carousel}
-      renderItem={({ item: placeId, index }) => (
-        // The carousel's own `keyExtractor` leaves a reordered page at its old offset.
-        <PlacePage
-          key={placeId}
-          placeId={placeId}
-          visibility={getVisibility(index)}
-          otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}
-        />
-      )}
-    />
+    <>
+      <Carousel
+        ref={carouselRef}
+        data={placeIds}
+        defaultIndex={Math.min(initialIndex, placeIds.length - 1)}
+        itemSize={width}
+        loop={false}
+        renderWindowSize={isFirstRender ? 1 : undefined}
+        animation={SNAP_ANIMATION}
+        onConfigurePanGesture={configurePanGesture}
+        onSnapToItem={handleSnap}
+        style={styles.carousel}
+        renderItem={({ item: placeId, index }) => (
+          // The carousel's own `keyExtractor` leaves a reordered page at its old offset.
+          <PlacePage
+            key={placeId}
+            placeId={placeId}
+            index={index}
+            settledIndexStore={settledIndexStore}
+            otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}
+          />
+        )}
+      />
+      <SelectionSync carouselRef={carouselRef} settledIndexStore={settledIndexStore} />
+    </>
   );
+}
+
+interface SelectionSyncProps {
+  carouselRef: RefObject<CarouselRef | null>;
+  settledIndexStore: SettledIndexStore;
+}
+
+/** Moves the carousel to the selected place. It draws nothing. */
+function SelectionSync({ carouselRef, settledIndexStore }: SelectionSyncProps) {
+  const placeIds = usePlaceIds();
+  const shownPlaceId = useShownPlaceId();
+
+  useEffect(() => {
+    const index = placeIds.findIndex((id) => id === shownPlaceId);
+    carouselRef.current?.scrollTo({ index, animated: false });
+    const timer = setTimeout(() => settledIndexStore.setState(index), SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [placeIds, shownPlaceId, carouselRef, settledIndexStore]);
+
+  return null;
 }
 
 const styles = StyleSheet.create({ carousel: { flex: 1 } });

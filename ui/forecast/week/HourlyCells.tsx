@@ -1,16 +1,14 @@
-import { use, useLayoutEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { use, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import type { HourView } from '@/core/forecast/hours';
-import { createThemedStyles } from '@/theme/appearance';
-import { CARD_PADDING } from '@/theme/layout';
+import { CARD_PADDING, GUTTER } from '@/theme/layout';
 
-import { ConditionIcon } from '../../ConditionIcon';
-import { SpokenGroup } from '../../SpokenGroup';
 import { Text } from '../../Text';
-import { PageVisibilityContext } from '../pager/pageVisibility';
-import { ChanceText } from './ChanceText';
+import { useLayout } from '../../useLayout';
+import { PageStateContext } from '../pager/pageState';
+import { HourCell } from './HourCell';
 
 const CELL_WIDTH = 60;
 
@@ -18,12 +16,17 @@ const CELL_WIDTH = 60;
 const MORNING_HOUR_INDEX = 7;
 
 export function HourlyCells({ label, hours }: { label: string; hours: HourView[] }) {
-  const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const isLaidOut = use(PageVisibilityContext) !== 'hidden';
+  const { isLaidOut, isSettled } = use(PageStateContext);
   const cellWidth = CELL_WIDTH * useWindowDimensions().fontScale;
   const nowIndex = hours.findIndex((hour) => hour.isNow);
-  const startOffset = (nowIndex < 0 ? MORNING_HOUR_INDEX : nowIndex) * cellWidth;
+  const startIndex = nowIndex < 0 ? MORNING_HOUR_INDEX : nowIndex;
+  const startOffset = startIndex * cellWidth;
+
+  // Until the page has settled, padding takes the place of the cells that are out of view.
+  const visibleCount = Math.ceil((useLayout().forecastWidth - 2 * GUTTER) / cellWidth);
+  const renderedCount = useDeferredValue(isSettled) ? hours.length : visibleCount;
+  const firstIndex = Math.max(0, Math.min(startIndex, hours.length - renderedCount));
 
   useLayoutEffect(() => {
     if (isLaidOut) scrollRef.current?.scrollTo({ x: startOffset, animated: false });
@@ -47,33 +50,16 @@ export function HourlyCells({ label, hours }: { label: string; hours: HourView[]
       showsHorizontalScrollIndicator={false}
       contentOffset={{ x: startOffset, y: 0 }}
       style={styles.scroller}
+      contentContainerStyle={{ paddingLeft: firstIndex * cellWidth }}
     >
-      {hours.map((hour) => (
-        <SpokenGroup
-          key={hour.time}
-          label={hour.spokenLabel}
-          style={[styles.cell, hour.isNow && styles.nowCell, { minWidth: cellWidth }]}
-        >
-          <Text variant="secondary" tone="secondary">
-            {hour.label}
-          </Text>
-          <ConditionIcon name={hour.icon} size={30} />
-          <Text variant="bodyBold" isTabular>
-            {hour.temperature}
-          </Text>
-          <ChanceText chance={hour.chance} />
-          <Text variant="caption" tone="secondary">
-            {hour.wind}
-          </Text>
-        </SpokenGroup>
+      {hours.slice(firstIndex, firstIndex + renderedCount).map((hour) => (
+        <HourCell key={hour.time} hour={hour} width={cellWidth} />
       ))}
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   scroller: { marginLeft: 10, marginBottom: 10 },
-  cell: { alignItems: 'center', gap: 2, paddingVertical: 7, borderRadius: 16 },
-  nowCell: { backgroundColor: palette.selection },
   empty: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
-}));
+});
