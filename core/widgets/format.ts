@@ -77,7 +77,7 @@ const EntrySchema = v.object({
 });
 
 export const WidgetTimelineSchema = v.object({
-  version: v.pipe(IndexSchema, v.value(WIDGET_FORMAT_VERSION)),
+  version: v.pipe(v.number(), v.integer(), v.value(WIDGET_FORMAT_VERSION)),
   placeName: v.string(),
   isCurrentLocation: v.boolean(),
   url: v.string(),
