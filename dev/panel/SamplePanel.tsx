@@ -1,9 +1,11 @@
+import { lazy, Suspense, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ON_SKY } from '@/theme/colors';
 import { CARD_PADDING, GUTTER, MAX_COLUMN_WIDTH } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 
 import { usePreviewStore } from '../previewStore';
@@ -11,13 +13,35 @@ import { ChoiceRow } from './ChoiceRow';
 import { CHOICE_GROUPS } from './choices';
 import { closePanel } from './panelStore';
 
+const WidgetGallery = lazy(() => import('../widgets/WidgetGallery'));
+
+const SECTION_OPTIONS = [
+  { value: 'scenario', label: 'Scenario' },
+  { value: 'widgets', label: 'Widgets' },
+];
+
 function simulateFreshInstall() {
   localStorage.clear();
   usePreviewStore.setState({ wasPermissionRequested: false });
   window.location.assign('/');
 }
 
+function ScenarioChoices() {
+  return (
+    <>
+      <Text variant="secondary" tone="secondary">
+        This preview shows invented weather. Each choice restarts the app.
+      </Text>
+      {CHOICE_GROUPS.map((group) => (
+        <ChoiceRow key={group.title} group={group} />
+      ))}
+      <Button label="Fresh install" onPress={simulateFreshInstall} />
+    </>
+  );
+}
+
 export function SamplePanel() {
+  const [section, setSection] = useState('scenario');
   return (
     <Modal transparent aria-label="Sample weather" onRequestClose={closePanel}>
       <View style={styles.backdrop}>
@@ -29,13 +53,13 @@ export function SamplePanel() {
             <Button label="Close" variant="plain" onPress={closePanel} />
           </View>
           <ScrollView contentContainerStyle={styles.content}>
-            <Text variant="secondary" tone="secondary">
-              This preview shows invented weather. Each choice restarts the app.
-            </Text>
-            {CHOICE_GROUPS.map((group) => (
-              <ChoiceRow key={group.title} group={group} />
-            ))}
-            <Button label="Fresh install" onPress={simulateFreshInstall} />
+            <SegmentedControl
+              label="Panel section"
+              options={SECTION_OPTIONS}
+              value={section}
+              onChange={setSection}
+            />
+            <Suspense>{section === 'widgets' ? <WidgetGallery /> : <ScenarioChoices />}</Suspense>
           </ScrollView>
         </Card>
       </View>
