@@ -5,13 +5,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createAxios } from 'axios';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 
+import { registerBackgroundRefresh } from '@/device/backgroundRefresh';
 import { createFileCache } from '@/device/fileCache';
 import { deviceLocation } from '@/device/location';
 import { deviceSystem } from '@/device/system';
+import { createIosWidgets } from '@/device/widgets/iosWidgets';
+import { registerAndroidWidgets } from '@/device/widgets/registerAndroidWidgets';
 import { createSources } from '@/sources/createSources';
 import type { Services } from '@/state/services';
+import { refreshWidgets } from '@/state/widgets/refreshWidgets';
+import { WidgetPlacePicker } from '@/ui/widgets/WidgetPlacePicker';
 
 import { Root } from './Root';
 
@@ -34,7 +39,12 @@ const services: Services = {
   storage: AsyncStorage,
   system: deviceSystem,
   location: deviceLocation,
+  widgets:
+    Platform.OS === 'ios'
+      ? createIosWidgets(extra?.appGroup, clock)
+      : registerAndroidWidgets(AsyncStorage, clock, WidgetPlacePicker),
   RefreshControl,
 };
 
+void registerBackgroundRefresh(() => refreshWidgets(services));
 registerRootComponent(() => <Root services={services} />);

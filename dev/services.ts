@@ -11,12 +11,14 @@ import { browserLocation, createSampleLocation } from './standIns/location';
 import { BrowserRefreshControl } from './standIns/RefreshControl';
 import { createSampleAxios } from './standIns/sampleAxios';
 import { browserSystem } from './standIns/system';
+import { browserWidgets } from './widgets/browserWidgets';
 
 const browserServices = {
   clock: { now: () => Date.now() },
   cache: browserCache,
   storage: AsyncStorage,
   system: browserSystem,
+  widgets: browserWidgets,
   RefreshControl: BrowserRefreshControl,
 };
 

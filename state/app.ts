@@ -12,6 +12,8 @@ import type { Services } from './services';
 import { loadStores, type Stores } from './stores';
 import { watchSystem } from './systemStore';
 import { combineSubscriptions } from './watchValue';
+import { trackPlacesOnWidgets } from './widgets/placesOnWidgets';
+import { startWidgetSync } from './widgets/sync';
 
 export interface App {
   stores: Stores;
@@ -28,8 +30,11 @@ export function createQueryClient(): QueryClient {
 /** Resolves once the shown place can be drawn from its cache, before any fix or request. */
 export async function loadApp(services: Services, queryClient: QueryClient): Promise<App> {
   const stores = await loadStores(services);
-  const isPlaceVisible = (place: Place) => place.id === getShownPlace(stores)?.id;
+  const placeIdsOnWidgets = new Set<string>();
+  const isPlaceVisible = ({ id }: Place) =>
+    id === getShownPlace(stores)?.id || placeIdsOnWidgets.has(id);
   const forecasts = createForecastClient(services, queryClient, isPlaceVisible);
+  const widgetDependencies = { services, stores, forecasts, queryClient };
 
   const shownPlace = getShownPlace(stores);
   if (shownPlace) await forecasts.restoreSnapshot(shownPlace);
@@ -41,6 +46,8 @@ export async function loadApp(services: Services, queryClient: QueryClient): Pro
       combineSubscriptions([
         watchSystem(services, stores.system),
         startRefreshScheduler(stores, forecasts),
+        trackPlacesOnWidgets(widgetDependencies, placeIdsOnWidgets),
+        startWidgetSync(widgetDependencies),
       ]),
   };
 }

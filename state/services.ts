@@ -7,6 +7,7 @@ import type { PlaceSearch } from '@/core/places/types';
 import type { KeyValueStore } from '@/core/storage';
 import type { SystemService } from '@/core/system';
 import type { Clock } from '@/core/time';
+import type { WidgetService } from '@/core/widgets/types';
 
 /** Everything outside the app's own code. Only an entry point chooses the implementations. */
 export interface Services {
@@ -19,6 +20,7 @@ export interface Services {
   location: LocationService;
   placeSearch: PlaceSearch;
   forecastProvider: ForecastProvider;
+  widgets: WidgetService;
   RefreshControl: ComponentType<RefreshControlProps>;
 }
 

@@ -39,8 +39,6 @@ export function trackPlacesOnWidgets(
 
     const places = listPlaces(stores).filter(({ id }) => placeIds.has(id));
     await Promise.all(places.map(restoreNewerSnapshot));
-    // A partial snapshot becomes stale once its place is on a widget.
-    for (const place of places) await forecasts.refreshPlace(place, 'if-newly-stale');
   }
 
   function handleForeground(isForeground: boolean) {

@@ -3,6 +3,7 @@ import { onTestFinished, vi } from 'vitest';
 
 import { writeSavedPlaces } from '@/core/places/storage';
 import { createQueryClient, loadApp } from '@/state/app';
+import { WIDGET_THEME } from '@/theme/widgetTheme';
 
 import { CITIES } from './cities';
 import { createFakeForecastProvider } from './fakeForecastProvider';
@@ -58,6 +59,12 @@ export async function createDevice({ places = [], permission = 'granted' } = {})
       getCurrentPosition: vi.fn(async () => CITIES.toronto),
       getLastKnownPosition: vi.fn(async () => undefined),
       openSystemSettings: vi.fn(),
+    },
+    widgets: {
+      theme: WIDGET_THEME,
+      sharedCache: createMemoryStore(),
+      reloadWidgets: vi.fn(async () => {}),
+      filterPlacesOnWidgets: vi.fn(async () => []),
     },
   };
   await writeSavedPlaces(services.storage, { places, unreadableLines: [] });

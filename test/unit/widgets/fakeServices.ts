@@ -1,57 +1,30 @@
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 
-import { writeCurrentPlace, writeSavedPlaces } from '@/core/places/storage';
+import { writeCurrentPlace } from '@/core/places/storage';
 import { writeSettings } from '@/core/settings';
 import { selectFrame } from '@/core/widgets/frame';
 import { readTimeline } from '@/core/widgets/sharedCache';
-import { WIDGET_THEME } from '@/theme/widgetTheme';
 
 import { CITIES, PLACES } from '../../support/cities';
-import { createMemoryStore } from '../../support/memoryStore';
+import { createDevice } from '../../support/testApp';
 import { createSnapshot, FETCH_TIME } from './fixtures';
 
 /** A phone in Toronto with Paris and Tokyo starred, under fake timers. Call inside a test. */
 export async function createFakeServices(placeIdsOnWidgets = []) {
-  vi.useFakeTimers({ now: FETCH_TIME });
-  onTestFinished(() => void vi.useRealTimers());
-
-  const storage = createMemoryStore();
-  await writeSavedPlaces(storage, { places: [PLACES.paris, PLACES.tokyo], unreadableLines: [] });
-  await writeCurrentPlace(storage, { ...CITIES.toronto, id: 'current' });
-  await writeSettings(storage, {
+  const device = await createDevice({ places: [PLACES.paris, PLACES.tokyo] });
+  vi.setSystemTime(FETCH_TIME);
+  device.forecastProvider.fetchForecast.mockImplementation(async (place) =>
+    createSnapshot({ place, fetchedAt: Date.now() }),
+  );
+  device.widgets.filterPlacesOnWidgets.mockResolvedValue(placeIdsOnWidgets);
+  await writeCurrentPlace(device.storage, { ...CITIES.toronto, id: 'current' });
+  await writeSettings(device.storage, {
     units: 'metric',
     isOnboarded: true,
     lastSelectedPlaceId: 'current',
     locationPermission: 'granted',
   });
-
-  return {
-    storage,
-    cache: createMemoryStore(),
-    clock: { now: () => Date.now() },
-    system: {
-      getLocale: () => ({ defaultUnits: 'metric', uses24HourClock: true, timezone: 'UTC' }),
-      createUuid: () => 'new-place',
-      watchConnectivity: () => () => {},
-      watchForeground(listener) {
-        listener(true);
-        return () => {};
-      },
-    },
-    location: {
-      getPermission: vi.fn(async () => ({ permission: 'granted' })),
-      getCurrentPosition: vi.fn(async () => CITIES.toronto),
-    },
-    forecastProvider: {
-      fetchForecast: vi.fn(async (place) => createSnapshot({ place, fetchedAt: Date.now() })),
-    },
-    widgets: {
-      theme: WIDGET_THEME,
-      sharedCache: createMemoryStore(),
-      reloadWidgets: vi.fn(async () => {}),
-      filterPlacesOnWidgets: vi.fn(async () => placeIdsOnWidgets),
-    },
-  };
+  return device;
 }
 
 /** What a widget that is set to `placeId` shows now. */
