@@ -4,6 +4,7 @@ import { mapValues } from 'es-toolkit/object';
 import { createPlaceSearch } from './cities/placeSearch';
 import { createForecastProvider, type ForecastProviderOptions } from './forecastProvider';
 import { createHttpClient, PROVIDER_URLS } from './http';
+import { createRadarSource } from './radar/radarSource';
 
 interface SourceOptions extends Omit<ForecastProviderOptions, 'clients'> {
   createAxiosInstance(providerUrl: string): AxiosInstance;
@@ -15,5 +16,6 @@ export function createSources({ createAxiosInstance, ...options }: SourceOptions
   return {
     forecastProvider: createForecastProvider({ ...options, clients }),
     placeSearch: createPlaceSearch(),
+    radarSource: createRadarSource(clients.geoMetWms),
   };
 }

@@ -6,6 +6,7 @@ import type { Clock } from '@/core/time';
 
 import { collectionRoutes } from './geomet/collections';
 import { handleFeatureInfo } from './geomet/featureInfo';
+import { handleRadarRequest } from './radar/routes';
 import { parseSampleRequest } from './request';
 import { weatherKitRoutes } from './weatherkit/routes';
 
@@ -21,6 +22,6 @@ export function createSampleServer({ clock = Date }: { clock?: Clock } = {}): Ho
   }
   app.route('/api/v1', weatherKitRoutes);
   app.route('/collections', collectionRoutes);
-  app.get('/geomet', handleFeatureInfo);
+  app.get('/geomet', handleRadarRequest, handleFeatureInfo);
   return app;
 }
