@@ -9,13 +9,14 @@ import { DEFAULT_SKY } from '@/theme/skies';
 import { ChipStrip } from '../chips/ChipStrip';
 import { Message } from '../Message';
 import { openSearch } from '../navigation';
+import { RadarColumn } from '../radar/RadarColumn';
 import { Screen } from '../Screen';
 import { SkyBackground } from '../SkyBackground';
 import { useLayout } from '../useLayout';
 import { PlaceCarousel } from './pager/PlaceCarousel';
 
 export function ForecastScreen() {
-  const { insets, forecastWidth } = useLayout();
+  const { isWide, insets, forecastWidth } = useLayout();
   const hasPlaces = usePlaceIds().length > 0;
 
   const [wasEmptyAtLaunch] = useState(!hasPlaces);
@@ -31,6 +32,7 @@ export function ForecastScreen() {
           <ChipStrip />
           {hasPlaces ? <PlaceCarousel width={forecastWidth} /> : <NoPlacesMessage />}
         </View>
+        {isWide && <RadarColumn />}
       </View>
     </Screen>
   );

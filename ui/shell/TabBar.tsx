@@ -15,6 +15,7 @@ import { FloatingSurface } from './FloatingSurface';
 
 const TABS = [
   { routeName: 'index', label: 'Forecast', icon: 'partly-sunny' },
+  { routeName: 'radar', label: 'Radar', icon: 'radio' },
   { routeName: 'places', label: 'Places', icon: 'star' },
   { routeName: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
