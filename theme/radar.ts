@@ -15,6 +15,6 @@ export const MAP_COLORS = {
   veil: '#50565E',
 };
 
-export const ECHO_OPACITY = 0.75;
+export const ECHO_OPACITY = 0.7;
 /** The veil's own pixels are already half transparent. */
 export const VEIL_OPACITY = 0.6;

@@ -31,6 +31,10 @@ export function toCoordinates({ x, y }: MercatorPoint): Coordinates {
   return { lat, lon };
 }
 
+export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): MercatorPoint {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
 export function containsBounds(outer: Bounds, inner: Bounds): boolean {
   return (
     outer.minX <= inner.minX &&

@@ -2,7 +2,13 @@
 import { clamp } from 'es-toolkit/math';
 
 import type { Coordinates } from '../geo';
-import { toMercator, WORLD_SIZE_M, type Bounds, type MercatorPoint } from './mercator';
+import {
+  getBoundsCenter,
+  toMercator,
+  WORLD_SIZE_M,
+  type Bounds,
+  type MercatorPoint,
+} from './mercator';
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 10;
@@ -83,15 +89,22 @@ export function getHomeViewport(position: Coordinates | undefined, layout: MapLa
 }
 
 export function zoomViewport(viewport: Viewport, zoomDelta: number, layout: MapLayout): Viewport {
-  const { minX, minY, maxX, maxY } = getViewBounds(viewport, layout.padding);
-  const focus = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const focus = getBoundsCenter(getViewBounds(viewport, layout.padding));
   return centerViewport(focus, clamp(viewport.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM), layout);
 }
 
-/** The viewport of a view that has `center` in its middle and `rightEdge` level with it. */
-export function deriveViewport(center: Coordinates, rightEdge: Coordinates, size: Size): Viewport {
+/**
+ * The viewport of a view that has `center` in its middle and `rightEdge` level with it. Returns
+ * `undefined` if the two coincide, as they do on a map that is not laid out yet.
+ */
+export function deriveViewport(
+  center: Coordinates,
+  rightEdge: Coordinates,
+  size: Size,
+): Viewport | undefined {
   // The modulo covers a view that spans the antimeridian.
   const spanDeg = 2 * ((rightEdge.lon - center.lon + 360) % 360);
   const zoom = Math.log2((360 / spanDeg) * (size.width / WORLD_SIZE_PT));
+  if (!Number.isFinite(zoom)) return undefined;
   return { center: toMercator(center), zoom, width: size.width, height: size.height };
 }

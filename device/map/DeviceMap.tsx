@@ -17,6 +17,8 @@ export default function DeviceMap(props: BaseMapProps) {
   const [initialRegion] = useState(() => toRegion(getViewBounds(target)));
 
   function handleMoveStart() {
+    // Before it is ready, Apple's map reports the start of a move but not the end.
+    if (!isReady) return;
     moveCount.current += 1;
     onMoveStart();
   }

@@ -36,7 +36,7 @@ export function jumpToViewport(map: MapView, viewport: Viewport, padding: EdgeIn
 }
 
 /** The region in a map event depends on the padding and the safe area; the projection does not. */
-export async function measureViewport(map: MapView, size: Size): Promise<Viewport> {
+export async function measureViewport(map: MapView, size: Size): Promise<Viewport | undefined> {
   const [center, rightEdge] = await Promise.all([
     map.coordinateForPoint({ x: size.width / 2, y: size.height / 2 }),
     map.coordinateForPoint({ x: size.width, y: size.height / 2 }),

@@ -1,6 +1,6 @@
 /** Where the map is sent, where it is, and which area the radar images should cover. */
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { Coordinates } from '@/core/geo';
 import { selectImageArea, type ImageArea } from '@/core/radar/imageArea';
@@ -21,7 +21,13 @@ export function useMapCamera(position: Coordinates | undefined, layout: MapLayou
   const [isMoving, setIsMoving] = useState(false);
   const [area, setArea] = useState<ImageArea>();
   const [appliedHomeKey, setAppliedHomeKey] = useState<string>();
-  const [settledViewport] = useDebounce(viewport, SETTLE_DELAY_MS);
+
+  const updateArea = useDebouncedCallback(() => {
+    if (viewport && !isMoving) setArea(selectImageArea(viewport, area));
+  }, SETTLE_DELAY_MS);
+  useEffect(() => {
+    updateArea();
+  }, [updateArea, viewport]);
 
   function moveTo(nextViewport: Viewport) {
     setTarget(nextViewport);
@@ -42,9 +48,6 @@ export function useMapCamera(position: Coordinates | undefined, layout: MapLayou
     setAppliedHomeKey(homeKey);
     moveTo(homeViewport);
     setArea(selectImageArea(homeViewport, area));
-  } else if (viewport && viewport === settledViewport && !isMoving) {
-    const nextArea = selectImageArea(viewport, area);
-    if (nextArea !== area) setArea(nextArea);
   }
 
   return {

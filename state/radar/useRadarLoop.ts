@@ -39,7 +39,7 @@ export function useRadarLoop(
   isVisible: boolean,
 ): RadarLoop {
   const { radarSource } = useServices();
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
     ...getFramesQueryOptions(radarSource, layer),
     placeholderData: keepPreviousData,
     subscribed: isVisible && area !== undefined,
@@ -50,10 +50,11 @@ export function useRadarLoop(
   const images = useImageSlots(requests, { isVisible, isEnabled: !isFetching });
 
   const [veil = EMPTY_SLOT, ...frameSlots] = images.slots;
-  const frames = (data ?? []).map(({ time }, index) => ({
-    time,
-    ...(frameSlots.at(-1 - index) ?? EMPTY_SLOT),
-  }));
+  const frames = (data ?? []).map(({ time }, index): LoopFrame => {
+    const slot = frameSlots.at(-1 - index) ?? EMPTY_SLOT;
+    // Placeholder frames belong to the previous layer.
+    return { ...slot, time, status: isPlaceholderData ? 'loading' : slot.status };
+  });
   const hasFailed = data ? frames.every(({ status }) => status === 'failed') : error !== null;
 
   return {

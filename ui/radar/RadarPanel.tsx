@@ -20,14 +20,15 @@ import { MapLayers } from './map/MapLayers';
 import { CoverageNotice, FailureNotice, NoPlaceNotice } from './notices';
 import { useMapLayout } from './useMapLayout';
 
+const MAX_CARD_WIDTH = 760;
 const SIDE_CARD_WIDTH = 356;
 /** The height of the controls. A shorter notice reserves it too, so the map does not shift. */
 const MIN_CARD_SLOT_HEIGHT = 184;
-const MAX_SHORT_PANEL_HEIGHT = 500;
+const SIDE_CARD_PANEL = { maxHeight: 500, minWidth: 640 };
 
 /** On a phone in landscape, a card below the map would leave none of it. */
 const needsSideCard = ({ width, height }: Size) =>
-  height <= MAX_SHORT_PANEL_HEIGHT && width >= 1.6 * SIDE_CARD_WIDTH;
+  height <= SIDE_CARD_PANEL.maxHeight && width >= SIDE_CARD_PANEL.minWidth;
 
 interface RadarPanelProps {
   place?: Place;
@@ -42,11 +43,11 @@ export function RadarPanel({ place, insets, header }: RadarPanelProps) {
   const isVisible = useIsForeground() && isFocused;
   const { layout, onPanelLayout, onClearAreaLayout } = useMapLayout();
   const camera = useMapCamera(place, layout);
-  const { layer, selectLayer } = useRadarLayer(place?.id);
+  const { layer, isLayerPending, selectLayer } = useRadarLayer(place?.id);
 
   const { area } = camera;
   const isCovered = place && isPlaceCovered(place) && (!area || intersectsCoverage(area.bounds));
-  const loop = useRadarLoop(layer, isCovered ? area : undefined, isVisible);
+  const loop = useRadarLoop(layer, isCovered && !isLayerPending ? area : undefined, isVisible);
   const playback = usePlayback(loop.frames, isVisible);
 
   function renderCardContent() {
@@ -123,5 +124,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sideCardSlot: { position: 'absolute', width: SIDE_CARD_WIDTH, minHeight: 0 },
-  card: { flexShrink: 1, overflow: 'hidden' },
+  card: {
+    width: '100%',
+    maxWidth: MAX_CARD_WIDTH,
+    flexShrink: 1,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -11,6 +11,7 @@ import type { Timestamp } from '@/core/time';
 
 import { getWetness, toPrecipitationMmH } from '../weather/fields';
 import { interpolate } from '../weather/math';
+import { clearUncoveredPixels } from './coverage';
 import { createGrain, MAX_GRAIN } from './grain';
 import { getPixelCenter, toPixel, type Raster } from './raster';
 
@@ -78,5 +79,6 @@ export function drawEchoes(
       drawSpan(cellColumn, row);
     }
   }
+  clearUncoveredPixels(raster, pixels);
   return pixels;
 }

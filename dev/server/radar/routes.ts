@@ -7,9 +7,9 @@ import type { Timestamp } from '@/core/time';
 import { applyFault } from '../request';
 import { createWmsException, getWmsParams } from '../wms';
 import { createCapabilities, listScanInstants } from './capabilities';
+import { drawVeil } from './coverage';
 import { drawEchoes } from './echoes';
 import { createPngResponse, parseRaster } from './raster';
-import { drawVeil } from './veil';
 
 type WmsParams = ReturnType<typeof getWmsParams>;
 

@@ -45,16 +45,22 @@ export function RadarControls({ place, loop, playback, layer, onLayerChange }: R
   const formatTime = (time: Timestamp) => formatClockTime(time, timezone, options);
   const timeText = shownTime === undefined ? undefined : formatTime(shownTime);
   const ageText = shownTime === undefined ? undefined : formatFrameAge(shownTime, now);
+  const progressText = isLoopLoaded(loop.frames) ? ageText : 'Loading…';
 
   return (
     <View style={styles.controls}>
       <View style={styles.header}>
         <View style={styles.time}>
-          <Text variant="reading" tone={timeText ? 'primary' : 'secondary'} isTabular>
+          <Text
+            variant="reading"
+            tone={timeText ? 'primary' : 'secondary'}
+            isTabular
+            style={options.uses24HourClock ? styles.clock24Hour : styles.clock12Hour}
+          >
             {timeText ?? '--:--'}
           </Text>
           <Text variant="secondary" tone="secondary" style={styles.status}>
-            {isLoopLoaded(loop.frames) ? joinParts([!isOnline && 'Offline', ageText]) : 'Loading…'}
+            {isOnline ? progressText : 'Offline'}
           </Text>
         </View>
         <SegmentedControl
@@ -87,8 +93,14 @@ export function RadarControls({ place, loop, playback, layer, onLayerChange }: R
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  controls: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 10 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  controls: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 10 },
+  header: {
+    minHeight: 48,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+  },
   time: {
     flexGrow: 1,
     flexBasis: '40%',
@@ -97,7 +109,9 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'baseline',
     columnGap: 6,
   },
-  // As wide as the longest age, so that the line wraps the same way for every frame.
+  // Each is as wide as its longest text, so that the line wraps the same way for every frame.
+  clock24Hour: { minWidth: 66 },
+  clock12Hour: { minWidth: 112 },
   status: { minWidth: 96 },
   transport: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   playButton: { backgroundColor: palette.action },

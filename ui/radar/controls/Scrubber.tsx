@@ -78,7 +78,8 @@ export function Scrubber({ frames, shownTime, valueText, formatTime, onSeek }: S
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // On iOS, `role="slider"` does not set the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Radar time"
         aria-valuemin={0}
         aria-valuemax={lastIndex}

@@ -1,4 +1,4 @@
-/** Grays out everything beyond a set of circles that roughly match the real radar coverage. */
+/** A set of circles that roughly matches the real radar coverage. */
 import { clamp } from 'es-toolkit';
 
 import { toMercator } from '@/core/radar/mercator';
@@ -57,4 +57,12 @@ export function drawVeil(raster: Raster): Uint32Array {
     }
   }
   return pixels;
+}
+
+/** Makes `pixels` transparent wherever no radar reaches. */
+export function clearUncoveredPixels(raster: Raster, pixels: Uint32Array): void {
+  const veil = drawVeil(raster);
+  for (let index = 0; index < pixels.length; index++) {
+    if (veil[index]) pixels[index] = 0;
+  }
 }
