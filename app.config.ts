@@ -2,6 +2,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { readGoogleMapsKey } from './device/map/googleMapsKey';
 import { version } from './package.json';
 import { ANDROID_WIDGET_OPTIONS } from './plugins/androidWidgets';
 import { readWeatherKitCredentials } from './sources/weatherkit/credentials';
@@ -11,6 +12,7 @@ const APPLICATION_ID = 'app.rainvane';
 const APP_GROUP = `group.${APPLICATION_ID}`;
 
 const [splashColor] = getSkyColors(DEFAULT_SKY);
+const googleMapsKey = readGoogleMapsKey(process.env);
 
 const config: ExpoConfig = {
   name: 'Rainvane',
@@ -57,6 +59,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     [
       'expo-location',
       {
@@ -76,7 +79,11 @@ const config: ExpoConfig = {
     ['react-native-android-widget', ANDROID_WIDGET_OPTIONS],
   ],
   experiments: { reactCompiler: true },
-  extra: { appGroup: APP_GROUP, weatherKit: readWeatherKitCredentials(process.env) },
+  extra: {
+    appGroup: APP_GROUP,
+    weatherKit: readWeatherKitCredentials(process.env),
+    hasGoogleMapsKey: googleMapsKey !== undefined,
+  },
 };
 
 export default config;

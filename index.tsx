@@ -10,6 +10,7 @@ import { Platform, RefreshControl } from 'react-native';
 import { registerBackgroundRefresh } from '@/device/backgroundRefresh';
 import { createFileCache } from '@/device/fileCache';
 import { deviceLocation } from '@/device/location';
+import { selectBaseMap } from '@/device/map/selectBaseMap';
 import { deviceSystem } from '@/device/system';
 import { createIosWidgets } from '@/device/widgets/iosWidgets';
 import { registerAndroidWidgets } from '@/device/widgets/registerAndroidWidgets';
@@ -43,6 +44,7 @@ const services: Services = {
     Platform.OS === 'ios'
       ? createIosWidgets(extra?.appGroup, clock)
       : registerAndroidWidgets(AsyncStorage, clock, WidgetPlacePicker),
+  BaseMap: selectBaseMap({ hasGoogleMapsKey: extra?.hasGoogleMapsKey === true }),
   RefreshControl,
 };
 

@@ -8,7 +8,7 @@ export const MISSING_VALUE = '—';
 const MINUS_SIGN = '−';
 const MILES_PER_KM = 0.621371;
 const INHG_PER_HPA = 0.02953;
-const MM_PER_INCH = 25.4;
+export const MM_PER_INCH = 25.4;
 
 export const UNIT_LABELS = {
   metric: { temperature: '°C', speed: 'km/h', pressure: 'hPa', distance: 'km', precip: 'mm/h' },

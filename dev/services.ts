@@ -6,6 +6,7 @@ import type { Services } from '@/state/services';
 
 import { SAMPLE_CREDENTIALS } from './credentials';
 import { openPanel } from './panel/panelStore';
+import { BrowserMap } from './radar/BrowserMap';
 import { browserCache } from './standIns/cache';
 import { browserLocation, createSampleLocation } from './standIns/location';
 import { BrowserRefreshControl } from './standIns/RefreshControl';
@@ -19,6 +20,7 @@ const browserServices = {
   storage: AsyncStorage,
   system: browserSystem,
   widgets: browserWidgets,
+  BaseMap: BrowserMap,
   RefreshControl: BrowserRefreshControl,
 };
 

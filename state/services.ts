@@ -4,6 +4,8 @@ import type { RefreshControlProps } from 'react-native';
 import type { ForecastProvider } from '@/core/forecast/types';
 import type { LocationService } from '@/core/location';
 import type { PlaceSearch } from '@/core/places/types';
+import type { BaseMapProps } from '@/core/radar/baseMap';
+import type { RadarSource } from '@/core/radar/types';
 import type { KeyValueStore } from '@/core/storage';
 import type { SystemService } from '@/core/system';
 import type { Clock } from '@/core/time';
@@ -21,6 +23,9 @@ export interface Services {
   placeSearch: PlaceSearch;
   forecastProvider: ForecastProvider;
   widgets: WidgetService;
+  radarSource: RadarSource;
+  /** May be a lazy component. */
+  BaseMap: ComponentType<BaseMapProps>;
   RefreshControl: ComponentType<RefreshControlProps>;
 }
 
