@@ -3,6 +3,7 @@ import { launchApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { dragByTouch } from './support/gestures';
 import {
+  getButton,
   getChip,
   getConditions,
   getDayRows,
@@ -51,6 +52,16 @@ test('Today starts open and scrolled to now, also on a distant page', async ({ p
 
   await expect(getDayRows(page).first()).toHaveAttribute('aria-expanded', 'true');
   await expect(getReading(page, /^Now, /)).toBeInViewport({ ratio: 1 });
+});
+
+test('Today is scrolled to now if the forecast arrived behind Search', async ({ page }) => {
+  await launchApp(page, { preview: { locationMode: 'slow' } });
+  await getButton(page, 'Search').tap();
+  await page.clock.fastForward('00:11');
+  await expect(page.getByText('7-day forecast')).toBeAttached();
+  await getButton(page, 'Done').tap();
+
+  await expect(getReading(page, /^Now, /)).toBeInViewport();
 });
 
 test('a tap on a day opens its 24 hours', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { use, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { use, useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -28,9 +28,14 @@ export function HourlyCells({ label, hours }: { label: string; hours: HourView[]
   const renderedCount = useDeferredValue(isSettled) ? hours.length : visibleCount;
   const firstIndex = Math.max(0, Math.min(startIndex, hours.length - renderedCount));
 
+  // A view without layout cannot scroll, so this repeats when the page or its screen appears.
+  const scrollToStart = useCallback(
+    () => scrollRef.current?.scrollTo({ x: startOffset, animated: false }),
+    [startOffset],
+  );
   useLayoutEffect(() => {
-    if (isLaidOut) scrollRef.current?.scrollTo({ x: startOffset, animated: false });
-  }, [isLaidOut, startOffset]);
+    if (isLaidOut) scrollToStart();
+  }, [isLaidOut, scrollToStart]);
 
   if (hours.length === 0) {
     return (
@@ -49,6 +54,7 @@ export function HourlyCells({ label, hours }: { label: string; hours: HourView[]
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       contentOffset={{ x: startOffset, y: 0 }}
+      onLayout={scrollToStart}
       style={styles.scroller}
       contentContainerStyle={{ paddingLeft: firstIndex * cellWidth }}
     >
