@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,15 +11,12 @@ export const useAppearance = () => use(AppearanceContext);
 
 export const usePalette = () => PALETTES[useAppearance()];
 
-/** Creates a style sheet for each appearance, and returns a hook that selects the active one. */
+/** Returns a hook that gives the style sheet of the active appearance. */
 export function createThemedStyles<TStyles extends StyleSheet.NamedStyles<TStyles>>(
   defineStyles: (palette: Palette) => TStyles,
 ): () => TStyles {
-  const sheets = {
-    light: StyleSheet.create(defineStyles(PALETTES.light)),
-    dark: StyleSheet.create(defineStyles(PALETTES.dark)),
-  };
+  const getSheet = memoize((palette: Palette) => StyleSheet.create(defineStyles(palette)));
   return function useStyles() {
-    return sheets[useAppearance()];
+    return getSheet(usePalette());
   };
 }

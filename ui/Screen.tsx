@@ -1,10 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar, type StatusBarStyle } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/appearance';
-
-import { InertView } from './InertView';
 
 interface ScreenProps {
   statusBarStyle?: StatusBarStyle;
@@ -15,11 +14,12 @@ interface ScreenProps {
 export function Screen({ statusBarStyle = 'auto', children }: ScreenProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const inertProps = { 'aria-hidden': !isFocused, inert: !isFocused };
   return (
-    <InertView role="main" isInert={!isFocused} style={styles.screen}>
+    <View role="main" {...inertProps} style={styles.screen}>
       {isFocused && <StatusBar style={statusBarStyle} />}
       {children}
-    </InertView>
+    </View>
   );
 }
 

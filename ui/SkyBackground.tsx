@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,25 +11,25 @@ import { getSkyGradient } from '@/theme/skies';
 /** In a shorter window the gradient is cropped, which keeps white text off its light end. */
 const MIN_GRADIENT_HEIGHT = 844;
 
-const getSkyKey = ({ group, isDimmed }: Sky) => `${group} ${isDimmed}`;
+function SkyGradient({ sky }: { sky: Sky }) {
+  return <LinearGradient {...getSkyGradient(sky)} style={styles.gradient} />;
+}
 
-/** Fills its parent with `sky`, which fades in over the previous one. */
+/** Fills its parent with `sky`. A new sky goes on the hidden one of two layers, which then fade. */
 export function SkyBackground({ sky }: { sky: Sky }) {
-  const [layers, setLayers] = useState<{ previous?: Sky; current: Sky }>({ current: sky });
-  if (getSkyKey(sky) !== getSkyKey(layers.current)) {
-    setLayers({ previous: layers.current, current: sky });
+  const [layers, setLayers] = useState({ back: sky, front: sky, isFrontShown: false });
+  const { back, front, isFrontShown } = layers;
+  if (!isEqual(sky, isFrontShown ? front : back)) {
+    setLayers({ ...layers, [isFrontShown ? 'back' : 'front']: sky, isFrontShown: !isFrontShown });
   }
 
   return (
     <View style={styles.container}>
-      {layers.previous && (
-        <LinearGradient {...getSkyGradient(layers.previous)} style={styles.gradient} />
-      )}
+      <SkyGradient sky={back} />
       <Animated.View
-        key={getSkyKey(layers.current)}
-        style={[StyleSheet.absoluteFill, layers.previous && animations.fadeIn]}
+        style={[StyleSheet.absoluteFill, animations.fade, { opacity: isFrontShown ? 1 : 0 }]}
       >
-        <LinearGradient {...getSkyGradient(layers.current)} style={styles.gradient} />
+        <SkyGradient sky={front} />
       </Animated.View>
     </View>
   );
@@ -40,9 +41,9 @@ const styles = StyleSheet.create({
 });
 
 const animations = css.create({
-  fadeIn: {
-    animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
-    animationDuration: TRANSITION_MS,
-    animationTimingFunction: 'ease-out',
+  fade: {
+    transitionProperty: 'opacity',
+    transitionDuration: TRANSITION_MS,
+    transitionTimingFunction: 'ease-out',
   },
 });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+import { FocusableContext } from './focusableContext';
 
 /** A pointer that travels further than this has swiped or dragged, not pressed. */
 const MAX_PRESS_TRAVEL = 16;
@@ -27,6 +29,7 @@ function getPointerPosition({ nativeEvent }: Partial<GestureResponderEvent>) {
 }
 
 export function Touchable({ label, onPress, onPointerPressIn, style, ...rest }: TouchableProps) {
+  const isFocusable = use(FocusableContext);
   const startPosition = useRef<ReturnType<typeof getPointerPosition>>(undefined);
 
   function handlePressIn(event: GestureResponderEvent) {
@@ -46,6 +49,7 @@ export function Touchable({ label, onPress, onPointerPressIn, style, ...rest }: 
     <Pressable
       role="button"
       aria-label={label}
+      tabIndex={isFocusable ? 0 : -1}
       {...rest}
       onPressIn={handlePressIn}
       onPress={handlePress}

@@ -1,5 +1,5 @@
 /** Moves snapshots between the provider, the cache files and the query cache. */
-import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, skipToken, type QueryClient } from '@tanstack/react-query';
 
 import type { Alert } from '@/core/alerts/types';
 import { getFailureKind } from '@/core/errors';
@@ -19,7 +19,7 @@ export type RefreshPolicy = 'always' | 'if-stale-or-failed' | 'if-newly-stale';
 
 // The coordinates are in the key, so the current location never shows a former position's weather.
 const getPlaceKey = ({ id, lat, lon }: Place) => `${id}@${lat},${lon}`;
-const getQueryKey = (place: Place) => ['forecast', getPlaceKey(place)];
+const getQueryKey = (place: Place | undefined) => ['forecast', place && getPlaceKey(place)];
 
 export function createForecastClient(
   services: Services,
@@ -33,14 +33,14 @@ export function createForecastClient(
     queryClient.getQueryData<ForecastSnapshot>(getQueryKey(place));
 
   /** Components only observe this query. `refreshPlace` decides when it is fetched. */
-  function getQueryOptions(place: Place) {
+  function getQueryOptions(place: Place | undefined) {
     return queryOptions({
       queryKey: getQueryKey(place),
-      queryFn: () =>
+      queryFn: place ? () =>
         refreshSnapshot(services, place, {
           isVisible: isPlaceVisible(place),
           getCachedSnapshot: () => getSnapshot(place),
-        }),
+        }) : skipToken,
       enabled: false,
     });
   }

@@ -37,11 +37,9 @@ export function usePlaceForecast(placeId: string | undefined): PlaceForecast {
   const { forecasts } = useApp();
   const place = usePlace(placeId);
   const isOnline = useIsOnline();
-  const queries = place ? [forecasts.getQueryOptions(place)] : [];
-  const [query] = useQueries({ queries });
+  const { data: snapshot, error } = useQuery(forecasts.getQueryOptions(place));
 
-  const snapshot = query?.data;
-  const requestFailure = query?.error ? getFailureKind(query.error) : undefined;
+  const requestFailure = error ? getFailureKind(error) : undefined;
   const failure = snapshot && !isOnline ? 'offline' : requestFailure;
   const areAlertsUnknown = failure !== undefined || snapshot?.areAlertsChecked === false;
   return { snapshot, failure: failure === 'deferred' ? undefined : failure, areAlertsUnknown };

@@ -6,6 +6,7 @@ import {
   usePlaceIds,
   useShownPlaceId,
 } from '@/state/places/hooks';
+import { useIsFirstFrame } from '@/state/useIsFirstFrame';
 import { ON_SKY } from '@/theme/colors';
 import { GUTTER } from '@/theme/layout';
 
@@ -16,9 +17,14 @@ import { CHIP_GAP, useChipScroll } from './useChipScroll';
 
 const ENABLE_LOCATION_ID = 'enable-location';
 
+/** Enough to fill a phone's width. The others follow after the first frame. */
+const FIRST_FRAME_CHIP_COUNT = 5;
+
 /** One chip per place. The parent positions it directly below the status bar. */
 export function ChipStrip({ isOpaque = false }: { isOpaque?: boolean }) {
-  const placeIds = usePlaceIds();
+  const allPlaceIds = usePlaceIds();
+  const isFirstFrame = useIsFirstFrame();
+  const placeIds = isFirstFrame ? allPlaceIds.slice(0, FIRST_FRAME_CHIP_COUNT) : allPlaceIds;
   const shownPlaceId = useShownPlaceId();
   const isLocationEnabled = useLocationPermission() === 'granted';
   const { enableLocation } = useLocationActions();

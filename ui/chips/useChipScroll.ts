@@ -28,7 +28,7 @@ export function useChipScroll(chipIds: string[], selectedId: string | undefined)
     const minOffset = chipStart + chipWidth + REVEAL_MARGIN - stripWidth;
     const maxOffset = Math.max(0, chipStart - REVEAL_MARGIN);
     const x = clamp(scrollOffset.current, minOffset, maxOffset);
-    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    if (x !== scrollOffset.current) scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [chipStart, chipWidth, stripWidth, isMotionReduced]);
 
   const scrollProps: ScrollViewProps = {

@@ -1,18 +1,11 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-
 import type { Alert } from '@/core/alerts/types';
 import type { ForecastMoment } from '@/core/forecast/moment';
 import { deriveSummary } from '@/core/forecast/summary';
 import type { DisplayOptions } from '@/core/settings';
 import { useRefreshPlace, type PlaceForecast } from '@/state/forecasts/hooks';
-import { useServices } from '@/state/services';
-import { ON_SKY } from '@/theme/colors';
-import { CARD_GAP, GUTTER } from '@/theme/layout';
 
 import { AlertBanners } from '../alerts/AlertBanners';
 import { OtherPlaceAlert } from '../alerts/OtherPlaceAlert';
-import { useLayout } from '../useLayout';
 import { DetailsCard } from './details/DetailsCard';
 import { Footer } from './Footer';
 import { MissingForecast } from './MissingForecast';
@@ -20,8 +13,13 @@ import { CurrentConditions } from './now/CurrentConditions';
 import { NextHourCard } from './now/NextHourCard';
 import { PlaceHeading } from './now/PlaceHeading';
 import { WindCard } from './now/WindCard';
+import { DeferredSection } from './pager/DeferredSection';
+import { PageScrollView } from './pager/PageScrollView';
 import { StatusBanner } from './StatusBanner';
 import { WeekCard } from './week/WeekCard';
+
+/** The height of the chips, the conditions, the wind and a week with today open. */
+const DETAILS_MIN_TOP = 940;
 
 interface ForecastPageProps {
   placeId: string;
@@ -34,29 +32,10 @@ interface ForecastPageProps {
 export function ForecastPage(props: ForecastPageProps) {
   const { placeId, forecast, moment, options, otherPlaceAlert } = props;
   const { snapshot, failure, areAlertsUnknown } = forecast;
-  const { RefreshControl } = useServices();
-  const { contentBottom } = useLayout();
   const refreshPlace = useRefreshPlace(placeId);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await refreshPlace();
-    setIsRefreshing(false);
-  }
 
   return (
-    <ScrollView
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.content, { paddingBottom: contentBottom }]}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          tintColor={ON_SKY.text}
-        />
-      }
-    >
+    <PageScrollView onRefresh={refreshPlace}>
       {snapshot && <AlertBanners snapshot={snapshot} />}
       {otherPlaceAlert && <OtherPlaceAlert alert={otherPlaceAlert} />}
       {snapshot && moment && areAlertsUnknown && (
@@ -69,14 +48,14 @@ export function ForecastPage(props: ForecastPageProps) {
           <WindCard conditions={moment.conditions} units={options.units} />
           <NextHourCard minutes={snapshot.minutes} units={options.units} />
           <WeekCard snapshot={snapshot} moment={moment} options={options} />
-          <DetailsCard snapshot={snapshot} moment={moment} options={options} />
-          <Footer snapshot={snapshot} options={options} />
+          <DeferredSection minTop={DETAILS_MIN_TOP}>
+            <DetailsCard snapshot={snapshot} moment={moment} options={options} />
+            <Footer snapshot={snapshot} options={options} />
+          </DeferredSection>
         </>
       ) : (
         <MissingForecast placeId={placeId} failure={failure} onRetry={refreshPlace} />
       )}
-    </ScrollView>
+    </PageScrollView>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: CARD_GAP, paddingHorizontal: GUTTER } });

@@ -47,7 +47,7 @@ function createSwayKeyframes(gustExcessKph: number) {
 /** Flies with the wind: its tail is at the wind's origin. */
 function Arrow({ directionDeg, gustExcessKph }: Required<VaneProps>) {
   const palette = usePalette();
-  const { isSettled } = use(PageStateContext);
+  const { isActive } = use(PageStateContext);
   const canAnimate = useCanAnimate();
 
   const [rotationDeg, setRotationDeg] = useState((directionDeg + 180) % 360);
@@ -62,7 +62,7 @@ function Arrow({ directionDeg, gustExcessKph }: Required<VaneProps>) {
       <Svg {...DIAL_SVG_PROPS}>
         <Path d={TAIL_SECTOR_PATH} fill={palette.action} fillOpacity={0.16} />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, isSettled && canAnimate && sway]}>
+      <Animated.View style={[StyleSheet.absoluteFill, isActive && canAnimate && sway]}>
         <Svg {...DIAL_SVG_PROPS}>
           <Path d={ARROW_PATH} fill={palette.action} />
         </Svg>

@@ -2,8 +2,9 @@
  * Every place keeps its rendered page, so a switch to any of them only reveals it. The carousel
  * itself does not subscribe to the selection, which would re-render all of its items.
  */
-import { useDeferredValue, useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselAnimation,
@@ -14,6 +15,7 @@ import {
 import { findOtherPlaceAlert } from '@/core/alerts/active';
 import { useAllActiveAlerts } from '@/state/forecasts/hooks';
 import { useGetShownPlaceId, usePlaceIds, useShownPlaceId } from '@/state/places/hooks';
+import { useIsFirstFrame } from '@/state/useIsFirstFrame';
 import { TRANSITION_MS } from '@/theme/layout';
 
 import { useSwitchPlace } from '../../useSwitchPlace';
@@ -23,6 +25,12 @@ import {
   SETTLE_DELAY_MS,
   type SettledIndexStore,
 } from './settledIndexStore';
+
+/** To loop fewer pages than this, the carousel would render copies of them. */
+const MIN_LOOPED_PAGE_COUNT = 3;
+
+/** All pages that are out of view share one offset, so a switch or a swipe moves only two. */
+const OFFSCREEN_OFFSET = 10_000;
 
 const SNAP_ANIMATION: CarouselAnimation = { type: 'timing', duration: TRANSITION_MS };
 
@@ -37,9 +45,22 @@ export function PlaceCarousel({ width }: { width: number }) {
   const alerts = useAllActiveAlerts();
   const switchPlace = useSwitchPlace();
   const carouselRef = useRef<CarouselRef>(null);
+  const progress = useSharedValue(0);
   const [settledIndexStore] = useState(createSettledIndexStore);
   const [initialIndex] = useState(() => placeIds.findIndex((id) => id === getShownPlaceId()));
-  const isFirstRender = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
+
+  const getPageStyle = (relativeProgress: number) => {
+    'worklet';
+    const isInView = Math.abs(relativeProgress) < 1;
+    return { transform: [{ translateX: isInView ? relativeProgress * width : OFFSCREEN_OFFSET }] };
+  };
+
+  /** A quick second swipe needs its neighbor before the first one has settled. */
+  function handleScrollStart() {
+    const pageCount = placeIds.length;
+    settledIndexStore.setState(((Math.round(progress.get()) % pageCount) + pageCount) % pageCount);
+  }
 
   function handleSnap(index: number) {
     const placeId = placeIds[index];
@@ -53,8 +74,11 @@ export function PlaceCarousel({ width }: { width: number }) {
         data={placeIds}
         defaultIndex={Math.min(initialIndex, placeIds.length - 1)}
         itemSize={width}
-        loop={false}
-        renderWindowSize={isFirstRender ? 1 : undefined}
+        loop={placeIds.length >= MIN_LOOPED_PAGE_COUNT}
+        progress={progress}
+        onScrollStart={handleScrollStart}
+        renderWindowSize={isFirstFrame ? 1 : undefined}
+        itemAnimation={getPageStyle}
         animation={SNAP_ANIMATION}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={handleSnap}
@@ -65,6 +89,7 @@ export function PlaceCarousel({ width }: { width: number }) {
             key={placeId}
             placeId={placeId}
             index={index}
+            pageCount={placeIds.length}
             settledIndexStore={settledIndexStore}
             otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}
           />

@@ -1,5 +1,5 @@
-import { memo, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Alert } from '@/core/alerts/types';
@@ -7,31 +7,32 @@ import { useMoment, usePlaceForecast } from '@/state/forecasts/hooks';
 import { useDisplayOptions } from '@/state/hooks';
 import { useIsShownPlace } from '@/state/places/hooks';
 
-import { InertView } from '../../InertView';
+import { FocusableContext } from '../../focusableContext';
 import { ForecastPage } from '../ForecastPage';
 import { PageStateContext } from './pageState';
 import type { SettledIndexStore } from './settledIndexStore';
 
+/** Pages mount one at a time, since one commit for all of them would block the UI thread. */
+const PRERENDER_INTERVAL_MS = 100;
+
 interface PlacePageProps {
   placeId: string;
   index: number;
+  pageCount: number;
   settledIndexStore: SettledIndexStore;
   otherPlaceAlert?: Alert;
 }
 
-/**
- * Renders the shown page at once and every other page at low priority. Only the shown page and
- * its two neighbors, which a swipe uncovers, are laid out.
- */
+/** Renders the shown page at once, and every other page ahead of time at low priority. */
 export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
-  const { placeId, index, settledIndexStore, otherPlaceAlert } = props;
+  const { placeId, index, pageCount, settledIndexStore, otherPlaceAlert } = props;
   const isShown = useIsShownPlace(placeId);
-  const isSettled = useStore(settledIndexStore, (settledIndex) => settledIndex === index);
-  const isNearSettled = useStore(
-    settledIndexStore,
-    (settledIndex) => settledIndex !== undefined && Math.abs(settledIndex - index) <= 1,
-  );
-  const isLaidOut = isShown || isNearSettled;
+  const isActive = useStore(settledIndexStore, (settledIndex) => settledIndex === index);
+  const isComplete = useStore(settledIndexStore, (settledIndex) => {
+    // The pages form a loop, so the first and the last are neighbors.
+    const neighborDistances = [0, 1, pageCount - 1];
+    return settledIndex !== undefined && neighborDistances.includes(Math.abs(settledIndex - index));
+  });
 
   const forecast = usePlaceForecast(placeId);
   const moment = useMoment(forecast.snapshot);
@@ -45,18 +46,21 @@ export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
       otherPlaceAlert={otherPlaceAlert}
     />
   );
-  const deferredPage = useDeferredValue<typeof page | null>(page, null);
+  const [isPrerenderDue, setIsPrerenderDue] = useState(isShown);
+  const deferredPage = useDeferredValue(isPrerenderDue || isShown || isComplete ? page : null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPrerenderDue(true), (index + 1) * PRERENDER_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
 
   return (
-    <InertView isInert={!isShown && !isSettled} style={[styles.page, !isLaidOut && styles.hidden]}>
-      <PageStateContext value={{ isLaidOut, isSettled }}>
-        {isShown ? page : deferredPage}
+    <View style={styles.page}>
+      <PageStateContext value={{ isActive, isComplete }}>
+        <FocusableContext value={isActive}>{isShown ? page : deferredPage}</FocusableContext>
       </PageStateContext>
-    </InertView>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  hidden: { display: 'none' },
-});
+const styles = StyleSheet.create({ page: { flex: 1 } });

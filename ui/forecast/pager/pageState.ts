@@ -1,10 +1,10 @@
 import { createContext } from 'react';
 
 interface PageState {
-  /** `false` for a page that is rendered but has no layout and no native views. */
-  isLaidOut: boolean;
-  /** `true` from shortly after a switch to this page. Work that its first frame can skip waits. */
-  isSettled: boolean;
+  /** `true` from shortly after a switch to this page until shortly after the next switch. */
+  isActive: boolean;
+  /** `true` for the active page and its neighbors. Other pages omit what is out of view. */
+  isComplete: boolean;
 }
 
-export const PageStateContext = createContext<PageState>({ isLaidOut: true, isSettled: true });
+export const PageStateContext = createContext<PageState>({ isActive: true, isComplete: true });

@@ -17,25 +17,23 @@ const MORNING_HOUR_INDEX = 7;
 
 export function HourlyCells({ label, hours }: { label: string; hours: HourView[] }) {
   const scrollRef = useRef<ScrollView>(null);
-  const { isLaidOut, isSettled } = use(PageStateContext);
+  const { isActive, isComplete } = use(PageStateContext);
   const cellWidth = CELL_WIDTH * useWindowDimensions().fontScale;
   const nowIndex = hours.findIndex((hour) => hour.isNow);
   const startIndex = nowIndex < 0 ? MORNING_HOUR_INDEX : nowIndex;
   const startOffset = startIndex * cellWidth;
 
-  // Until the page has settled, padding takes the place of the cells that are out of view.
+  // Until the page is complete, padding takes the place of the cells that are out of view.
   const visibleCount = Math.ceil((useLayout().forecastWidth - 2 * GUTTER) / cellWidth);
-  const renderedCount = useDeferredValue(isSettled) ? hours.length : visibleCount;
+  const renderedCount = useDeferredValue(isComplete) ? hours.length : visibleCount;
   const firstIndex = Math.max(0, Math.min(startIndex, hours.length - renderedCount));
 
-  // A view without layout cannot scroll, so this repeats when the page or its screen appears.
+  // A view without layout cannot scroll, so `onLayout` repeats this when the screen appears.
   const scrollToStart = useCallback(
     () => scrollRef.current?.scrollTo({ x: startOffset, animated: false }),
     [startOffset],
   );
-  useLayoutEffect(() => {
-    if (isLaidOut) scrollToStart();
-  }, [isLaidOut, scrollToStart]);
+  useLayoutEffect(scrollToStart, [isComplete, scrollToStart]);
 
   if (hours.length === 0) {
     return (
@@ -51,7 +49,7 @@ export function HourlyCells({ label, hours }: { label: string; hours: HourView[]
       horizontal
       role="group"
       aria-label={label}
-      tabIndex={0}
+      tabIndex={isActive ? 0 : -1}
       showsHorizontalScrollIndicator={false}
       contentOffset={{ x: startOffset, y: 0 }}
       onLayout={scrollToStart}

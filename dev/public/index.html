@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Rainvane</title>
+    <style>
+      /* As on a phone: the page itself does not scroll, and a drag selects no text. */
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: hidden;
+        overscroll-behavior: none;
+        user-select: none;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
