@@ -18,6 +18,12 @@
         display: flex;
       }
     </style>
+    <!-- A new browser process loads all storage and its locale data at their first use. This
+         overlaps both with the download of the bundle. -->
+    <script>
+      localStorage.getItem('preview');
+      new Intl.DateTimeFormat();
+    </script>
   </head>
   <body>
     <div id="root"></div>

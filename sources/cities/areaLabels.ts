@@ -1,5 +1,5 @@
 /** What people type for a region or a country. Labels are folded and have no spaces. */
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
 
 import { type CityList, getCountryName, getRegion } from './cityList';
 import { foldText, getInitials } from './searchKey';

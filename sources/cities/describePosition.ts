@@ -1,5 +1,5 @@
 /** Offline reverse geocoding: the town, country and zone of a position. */
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array';
 
 import type { Coordinates } from '@/core/geo';
 import type { City, PositionDescription } from '@/core/places/types';

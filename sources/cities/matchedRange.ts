@@ -1,5 +1,5 @@
 /** Maps a matched key prefix back to offsets in the display name, which folding has shifted. */
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 
 import type { CityMatch } from '@/core/places/types';
 

@@ -1,5 +1,5 @@
 /** The search index: sorted lines of key, score and city index. */
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array';
 
 import { findLines, listNextCharacters } from './sortedTable';
 

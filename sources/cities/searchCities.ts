@@ -1,5 +1,6 @@
 /** Reads a query as a name followed by an optional qualifier, and ranks the cities that fit. */
-import { memoize, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 
 import type { CityMatch } from '@/core/places/types';
 

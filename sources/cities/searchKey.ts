@@ -1,5 +1,5 @@
 /** Text normalization shared by the generator (index keys) and the search (queries). */
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string';
 
 /** Combining marks, apostrophes and zero-width characters: deleted without ending a word. */
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}'`´‘’ʻʼʾʿ]/gu;

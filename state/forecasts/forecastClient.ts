@@ -36,11 +36,13 @@ export function createForecastClient(
   function getQueryOptions(place: Place | undefined) {
     return queryOptions({
       queryKey: getQueryKey(place),
-      queryFn: place ? () =>
-        refreshSnapshot(services, place, {
-          isVisible: isPlaceVisible(place),
-          getCachedSnapshot: () => getSnapshot(place),
-        }) : skipToken,
+      queryFn: place
+        ? () =>
+            refreshSnapshot(services, place, {
+              isVisible: isPlaceVisible(place),
+              getCachedSnapshot: () => getSnapshot(place),
+            })
+        : skipToken,
       enabled: false,
     });
   }

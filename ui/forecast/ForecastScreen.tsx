@@ -13,7 +13,7 @@ import { RadarColumn } from '../radar/RadarColumn';
 import { Screen } from '../Screen';
 import { SkyBackground } from '../SkyBackground';
 import { useLayout } from '../useLayout';
-import { PlaceCarousel } from './pager/PlaceCarousel';
+import { PlacePager } from './pager/PlacePager';
 
 export function ForecastScreen() {
   const { isWide, insets, forecastWidth } = useLayout();
@@ -30,7 +30,7 @@ export function ForecastScreen() {
       <View style={styles.columns}>
         <View style={{ width: forecastWidth, marginLeft: insets.left, paddingTop: insets.top }}>
           <ChipStrip />
-          {hasPlaces ? <PlaceCarousel width={forecastWidth} /> : <NoPlacesMessage />}
+          {hasPlaces ? <PlacePager width={forecastWidth} /> : <NoPlacesMessage />}
         </View>
         {isWide && <RadarColumn />}
       </View>

@@ -3,12 +3,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useSettings } from '@/state/hooks';
+import { useIsFirstFrame } from '@/state/useIsFirstFrame';
 
 import { AlertAnnouncer } from '../alerts/AlertAnnouncer';
 import { ToastHost } from './ToastHost';
 
 export function RootStack() {
   const { isOnboarded } = useSettings();
+  const isFirstFrame = useIsFirstFrame();
   useEffect(() => hideSplashScreen(), []);
 
   return (
@@ -24,8 +26,8 @@ export function RootStack() {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
-      <ToastHost />
-      <AlertAnnouncer />
+      {!isFirstFrame && <ToastHost />}
+      {!isFirstFrame && <AlertAnnouncer />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { TRANSITION_MS } from '@/theme/layout';
 import { ARROW_PATH } from '@/theme/mark';
 
 import { useCanAnimate } from '../../useCanAnimate';
-import { PageStateContext } from '../pager/pageState';
+import { PageActiveContext } from '../pager/pageState';
 import { CompassDial, DIAL_SVG_PROPS } from './CompassDial';
 
 /** A 45° sector under the arrow's tail. */
@@ -47,7 +47,7 @@ function createSwayKeyframes(gustExcessKph: number) {
 /** Flies with the wind: its tail is at the wind's origin. */
 function Arrow({ directionDeg, gustExcessKph }: Required<VaneProps>) {
   const palette = usePalette();
-  const { isActive } = use(PageStateContext);
+  const isActive = use(PageActiveContext);
   const canAnimate = useCanAnimate();
 
   const [rotationDeg, setRotationDeg] = useState((directionDeg + 180) % 360);

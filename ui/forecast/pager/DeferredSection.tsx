@@ -1,7 +1,7 @@
-import { use, useDeferredValue, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { PageStateContext } from './pageState';
+import { PageCompleteContext } from './pageState';
 
 interface DeferredSectionProps {
   /** The least distance from the top of the window at which `children` can start. */
@@ -9,9 +9,9 @@ interface DeferredSectionProps {
   children: ReactNode;
 }
 
-/** Leaves `children` out of a page's first frame, if the window is too short to show them. */
+/** Omits `children` from an incomplete page, if the window is too short to show them. */
 export function DeferredSection({ minTop, children }: DeferredSectionProps) {
-  const isComplete = useDeferredValue(use(PageStateContext).isComplete);
+  const isComplete = use(PageCompleteContext);
   const { height } = useWindowDimensions();
   return isComplete || height > minTop ? children : null;
 }

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useDeferredValue, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useServices } from '@/state/services';
@@ -6,24 +6,21 @@ import { ON_SKY } from '@/theme/colors';
 import { CARD_GAP, GUTTER } from '@/theme/layout';
 
 import { useLayout } from '../../useLayout';
-import { PageStateContext } from './pageState';
+import { PageActiveContext, PageCompleteContext } from './pageState';
 
 interface PageScrollViewProps {
   onRefresh(): Promise<void>;
   children: ReactNode;
 }
 
-/** A page's scroll view with pull to refresh. It returns to its top once the page is far away. */
+/** A page's scroll view with pull to refresh. */
 export function PageScrollView({ onRefresh, children }: PageScrollViewProps) {
   const { RefreshControl } = useServices();
   const { contentBottom } = useLayout();
-  const { isActive, isComplete } = use(PageStateContext);
-  const scrollRef = useRef<ScrollView>(null);
+  const isActive = use(PageActiveContext);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isComplete = useDeferredValue(isActive || isScrolled);
   const [isRefreshing, setIsRefreshing] = useState(false);
-
-  useEffect(() => {
-    if (!isComplete) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isComplete]);
 
   async function handleRefresh() {
     setIsRefreshing(true);
@@ -33,7 +30,8 @@ export function PageScrollView({ onRefresh, children }: PageScrollViewProps) {
 
   return (
     <ScrollView
-      ref={scrollRef}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={100}
       tabIndex={isActive ? 0 : -1}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, { paddingBottom: contentBottom }]}
@@ -45,7 +43,7 @@ export function PageScrollView({ onRefresh, children }: PageScrollViewProps) {
         />
       }
     >
-      {children}
+      <PageCompleteContext value={isComplete}>{children}</PageCompleteContext>
     </ScrollView>
   );
 }

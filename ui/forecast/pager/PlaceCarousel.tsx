@@ -4,7 +4,6 @@
  */
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselAnimation,
@@ -15,22 +14,24 @@ import {
 import { findOtherPlaceAlert } from '@/core/alerts/active';
 import { useAllActiveAlerts } from '@/state/forecasts/hooks';
 import { useGetShownPlaceId, usePlaceIds, useShownPlaceId } from '@/state/places/hooks';
-import { useIsFirstFrame } from '@/state/useIsFirstFrame';
 import { TRANSITION_MS } from '@/theme/layout';
 
 import { useSwitchPlace } from '../../useSwitchPlace';
 import { PlacePage } from './PlacePage';
 import {
-  createSettledIndexStore,
-  SETTLE_DELAY_MS,
-  type SettledIndexStore,
-} from './settledIndexStore';
+  createActivePlaceStore,
+  ACTIVATION_DELAY_MS,
+  type ActivePlaceStore,
+} from './activePlaceStore';
 
 /** To loop fewer pages than this, the carousel would render copies of them. */
 const MIN_LOOPED_PAGE_COUNT = 3;
 
 /** All pages that are out of view share one offset, so a switch or a swipe moves only two. */
 const OFFSCREEN_OFFSET = 10_000;
+
+/** Pages render in turn, nearest first, since one commit for all would block the UI thread. */
+const PRERENDER_INTERVAL_MS = 150;
 
 const SNAP_ANIMATION: CarouselAnimation = { type: 'timing', duration: TRANSITION_MS };
 
@@ -45,10 +46,8 @@ export function PlaceCarousel({ width }: { width: number }) {
   const alerts = useAllActiveAlerts();
   const switchPlace = useSwitchPlace();
   const carouselRef = useRef<CarouselRef>(null);
-  const progress = useSharedValue(0);
-  const [settledIndexStore] = useState(createSettledIndexStore);
+  const [activePlaceStore] = useState(createActivePlaceStore);
   const [initialIndex] = useState(() => placeIds.findIndex((id) => id === getShownPlaceId()));
-  const isFirstFrame = useIsFirstFrame();
 
   const getPageStyle = (relativeProgress: number) => {
     'worklet';
@@ -56,10 +55,9 @@ export function PlaceCarousel({ width }: { width: number }) {
     return { transform: [{ translateX: isInView ? relativeProgress * width : OFFSCREEN_OFFSET }] };
   };
 
-  /** A quick second swipe needs its neighbor before the first one has settled. */
-  function handleScrollStart() {
-    const pageCount = placeIds.length;
-    settledIndexStore.setState(((Math.round(progress.get()) % pageCount) + pageCount) % pageCount);
+  function getPrerenderDelayMs(index: number): number {
+    const distance = Math.abs(index - initialIndex);
+    return Math.min(distance, placeIds.length - distance) * PRERENDER_INTERVAL_MS;
   }
 
   function handleSnap(index: number) {
@@ -75,9 +73,6 @@ export function PlaceCarousel({ width }: { width: number }) {
         defaultIndex={Math.min(initialIndex, placeIds.length - 1)}
         itemSize={width}
         loop={placeIds.length >= MIN_LOOPED_PAGE_COUNT}
-        progress={progress}
-        onScrollStart={handleScrollStart}
-        renderWindowSize={isFirstFrame ? 1 : undefined}
         itemAnimation={getPageStyle}
         animation={SNAP_ANIMATION}
         onConfigurePanGesture={configurePanGesture}
@@ -88,34 +83,33 @@ export function PlaceCarousel({ width }: { width: number }) {
           <PlacePage
             key={placeId}
             placeId={placeId}
-            index={index}
-            pageCount={placeIds.length}
-            settledIndexStore={settledIndexStore}
+            prerenderDelayMs={getPrerenderDelayMs(index)}
+            activePlaceStore={activePlaceStore}
             otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}
           />
         )}
       />
-      <SelectionSync carouselRef={carouselRef} settledIndexStore={settledIndexStore} />
+      <SelectionSync carouselRef={carouselRef} activePlaceStore={activePlaceStore} />
     </>
   );
 }
 
 interface SelectionSyncProps {
   carouselRef: RefObject<CarouselRef | null>;
-  settledIndexStore: SettledIndexStore;
+  activePlaceStore: ActivePlaceStore;
 }
 
 /** Moves the carousel to the selected place. It draws nothing. */
-function SelectionSync({ carouselRef, settledIndexStore }: SelectionSyncProps) {
+function SelectionSync({ carouselRef, activePlaceStore }: SelectionSyncProps) {
   const placeIds = usePlaceIds();
   const shownPlaceId = useShownPlaceId();
 
   useEffect(() => {
     const index = placeIds.findIndex((id) => id === shownPlaceId);
     carouselRef.current?.scrollTo({ index, animated: false });
-    const timer = setTimeout(() => settledIndexStore.setState(index), SETTLE_DELAY_MS);
+    const timer = setTimeout(() => activePlaceStore.setState(shownPlaceId), ACTIVATION_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [placeIds, shownPlaceId, carouselRef, settledIndexStore]);
+  }, [placeIds, shownPlaceId, carouselRef, activePlaceStore]);
 
   return null;
 }

@@ -1,10 +1,7 @@
 import { createContext } from 'react';
 
-interface PageState {
-  /** `true` from shortly after a switch to this page until shortly after the next switch. */
-  isActive: boolean;
-  /** `true` for the active page and its neighbors. Other pages omit what is out of view. */
-  isComplete: boolean;
-}
+/** `true` from shortly after a switch to this page until shortly after the next switch. */
+export const PageActiveContext = createContext(false);
 
-export const PageStateContext = createContext<PageState>({ isActive: true, isComplete: true });
+/** `true` once the page is active or scrolled. Until then it omits what is out of view. */
+export const PageCompleteContext = createContext(false);

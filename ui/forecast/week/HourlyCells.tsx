@@ -1,39 +1,25 @@
-import { use, useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { use } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { HourView } from '@/core/forecast/hours';
 import { CARD_PADDING, GUTTER } from '@/theme/layout';
 
 import { Text } from '../../Text';
 import { useLayout } from '../../useLayout';
-import { PageStateContext } from '../pager/pageState';
+import { PageCompleteContext } from '../pager/pageState';
 import { HourCell } from './HourCell';
+import { HourScrollView } from './HourScrollView';
 
 const CELL_WIDTH = 60;
+const LEFT_MARGIN = 10;
 
 /** Today opens at the current hour, and a later day at this hour of its morning. */
 const MORNING_HOUR_INDEX = 7;
 
 export function HourlyCells({ label, hours }: { label: string; hours: HourView[] }) {
-  const scrollRef = useRef<ScrollView>(null);
-  const { isActive, isComplete } = use(PageStateContext);
+  const isComplete = use(PageCompleteContext);
   const cellWidth = CELL_WIDTH * useWindowDimensions().fontScale;
-  const nowIndex = hours.findIndex((hour) => hour.isNow);
-  const startIndex = nowIndex < 0 ? MORNING_HOUR_INDEX : nowIndex;
-  const startOffset = startIndex * cellWidth;
-
-  // Until the page is complete, padding takes the place of the cells that are out of view.
-  const visibleCount = Math.ceil((useLayout().forecastWidth - 2 * GUTTER) / cellWidth);
-  const renderedCount = useDeferredValue(isComplete) ? hours.length : visibleCount;
-  const firstIndex = Math.max(0, Math.min(startIndex, hours.length - renderedCount));
-
-  // A view without layout cannot scroll, so `onLayout` repeats this when the screen appears.
-  const scrollToStart = useCallback(
-    () => scrollRef.current?.scrollTo({ x: startOffset, animated: false }),
-    [startOffset],
-  );
-  useLayoutEffect(scrollToStart, [isComplete, scrollToStart]);
+  const stripWidth = useLayout().forecastWidth - 2 * GUTTER - LEFT_MARGIN;
 
   if (hours.length === 0) {
     return (
@@ -42,28 +28,31 @@ export function HourlyCells({ label, hours }: { label: string; hours: HourView[]
       </Text>
     );
   }
-  // Gesture Handler's scroll view cancels the carousel's pan once it starts to scroll.
+
+  const nowIndex = hours.findIndex((hour) => hour.isNow);
+  const startIndex = nowIndex < 0 ? MORNING_HOUR_INDEX : nowIndex;
+  const cells = hours.map((hour) => <HourCell key={hour.time} hour={hour} width={cellWidth} />);
+  if (isComplete) {
+    return (
+      <HourScrollView label={label} startOffset={startIndex * cellWidth} style={styles.strip}>
+        {cells}
+      </HourScrollView>
+    );
+  }
+
+  // An incomplete page has only the cells that the scroll view would show at its start.
+  const visibleCount = Math.ceil(stripWidth / cellWidth);
+  const isAtEnd = startIndex > 0 && startIndex + visibleCount > cells.length;
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="group"
-      aria-label={label}
-      tabIndex={isActive ? 0 : -1}
-      showsHorizontalScrollIndicator={false}
-      contentOffset={{ x: startOffset, y: 0 }}
-      onLayout={scrollToStart}
-      style={styles.scroller}
-      contentContainerStyle={{ paddingLeft: firstIndex * cellWidth }}
-    >
-      {hours.slice(firstIndex, firstIndex + renderedCount).map((hour) => (
-        <HourCell key={hour.time} hour={hour} width={cellWidth} />
-      ))}
-    </ScrollView>
+    <View style={[styles.strip, styles.staticStrip, isAtEnd && styles.staticStripEnd]}>
+      {isAtEnd ? cells.slice(-visibleCount) : cells.slice(startIndex, startIndex + visibleCount)}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginLeft: 10, marginBottom: 10 },
+  strip: { marginLeft: LEFT_MARGIN, marginBottom: 10 },
+  staticStrip: { flexDirection: 'row', overflow: 'hidden' },
+  staticStripEnd: { justifyContent: 'flex-end' },
   empty: { paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
 });
