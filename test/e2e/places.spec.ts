@@ -43,7 +43,7 @@ for (const [pointer, drag] of Object.entries({ touch: dragByTouch, mouse: dragBy
 test('a drag to the bottom edge scrolls a long list', async ({ page }) => {
   await openPlaces(page, TWENTY_PLACES.slice(0, 12));
   const beforeRelease = () => expect(getPlaceCard(page, 'Iqaluit')).toBeInViewport();
-  await dragByTouch(page, await getCenter(getHandle(page, 'Buffalo')), { dy: 560, beforeRelease });
+  await dragByTouch(page, await getCenter(getHandle(page, 'Buffalo')), { dy: 610, beforeRelease });
 
   await expect(getButton(page, /degrees/).last()).toContainText('Buffalo');
 });

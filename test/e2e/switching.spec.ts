@@ -41,6 +41,27 @@ test('a swipe shows the neighbor under the finger, then selects it', async ({ pa
   await expectShownPlace(page, 'Paris');
 });
 
+test('a drag past halfway switches place even if the finger rests before it lifts', async ({
+  page,
+}) => {
+  await launchOnPlace(page, 'winnipeg');
+  await dragByTouch(page, { x: 360, y: 250 }, { dx: -320, holdMs: 200 });
+
+  await expectShownPlace(page, 'Paris');
+});
+
+test('after a swipe around the end, a deletion leaves the page in step with the chips', async ({
+  page,
+}) => {
+  await launchOnPlace(page, 'paris');
+  await dragByTouch(page, { x: 360, y: 250 }, { dx: -320, holdMs: 200 });
+  await expect(getChip(page, 'Current location')).toHaveAttribute('aria-selected', 'true');
+  await getChip(page, 'Buffalo').tap();
+  await getButton(page, 'Unstar Buffalo').tap();
+
+  await expectShownPlace(page, 'Winnipeg');
+});
+
 for (const [pointer, drag] of Object.entries({ touch: dragByTouch, mouse: dragByMouse })) {
   test(`a ${pointer} swipe from an alert banner switches place and opens nothing`, async ({
     page,

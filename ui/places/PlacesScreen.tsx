@@ -53,6 +53,8 @@ export function PlacesScreen() {
         onReorder={({ from, to }) => movePlace(from, to)}
         panGesture={dragGesture}
         animationDuration={TRANSITION_MS}
+        shouldUpdateActiveItem
+        autoscrollThreshold={0.15}
         autoscrollThresholdOffset={{ end: contentBottom }}
         cellAnimations={{ opacity: 1 }}
         contentContainerStyle={[columnPadding, { paddingBottom: contentBottom }]}

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit/array';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { SavedPlace } from '@/core/places/types';
 import { usePlaceActions } from '@/state/places/hooks';
@@ -28,6 +28,7 @@ export const StarredPlaceRow = memo(function StarredPlaceRow(props: StarredPlace
   const { place, index, isLast } = props;
   const { movePlace, removePlace } = usePlaceActions();
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
   const [areButtonsShown, setAreButtonsShown] = useState(false);
 
   const deletePlace = () => removePlace(place.id);
@@ -44,7 +45,7 @@ export const StarredPlaceRow = memo(function StarredPlaceRow(props: StarredPlace
 
   return (
     <View style={styles.row}>
-      <SwipeToDelete onDelete={deletePlace}>
+      <SwipeToDelete onDelete={deletePlace} style={isDragged && styles.dragged}>
         <PlaceCard
           placeId={place.id}
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
@@ -76,6 +77,7 @@ export const StarredPlaceRow = memo(function StarredPlaceRow(props: StarredPlace
 
 const styles = StyleSheet.create({
   row: { paddingBottom: CARD_GAP },
+  dragged: { boxShadow: '0 0 14px rgba(0, 0, 0, 0.45)' },
   handle: { position: 'absolute', top: 0, right: 0, bottom: 0, touchAction: 'none' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

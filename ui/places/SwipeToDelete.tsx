@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { DESTRUCTIVE_COLOR, ON_SKY } from '@/theme/colors';
@@ -22,13 +21,17 @@ function renderDeleteBackground() {
   );
 }
 
-export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
+interface SwipeToDeleteProps extends Pick<ViewProps, 'style' | 'children'> {
+  onDelete(): void;
+}
+
+export function SwipeToDelete({ onDelete, style, children }: SwipeToDeleteProps) {
   return (
     <Swipeable
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={renderDeleteBackground}
       onSwipeableWillOpen={onDelete}
-      containerStyle={styles.container}
+      containerStyle={[styles.container, style]}
       childrenContainerStyle={styles.foreground}
     >
       {children}

@@ -17,6 +17,17 @@ export async function seedStorage(page: Page, entries: Record<string, string>) {
   }, entries);
 }
 
+/** Playwright's clock also replaces event timestamps, which gestures need for their velocity. */
+async function installClock(page: Page, time) {
+  await page.context().addInitScript(() => {
+    window.timeStampDescriptor = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  });
+  await page.clock.install({ time });
+  await page.context().addInitScript(() => {
+    Object.defineProperty(Event.prototype, 'timeStamp', window.timeStampDescriptor);
+  });
+}
+
 /** `preview` overrides the state in dev/previewStore.ts. */
 export const formatPreviewEntry = (preview) => ({
   preview: JSON.stringify({ version: 0, state: preview }),
@@ -45,13 +56,13 @@ export async function createStorageEntries({
 
 /** Opens the app past its first launch, with a running clock that starts at `time`. */
 export async function launchApp(page: Page, { time = START_TIME, path = '/', ...state } = {}) {
-  await page.clock.install({ time });
+  await installClock(page, time);
   await seedStorage(page, await createStorageEntries(state));
   await page.goto(path);
 }
 
 export async function launchFreshInstall(page: Page, { preview = {}, path = '/' } = {}) {
-  await page.clock.install({ time: START_TIME });
+  await installClock(page, START_TIME);
   await seedStorage(page, formatPreviewEntry(preview));
   await page.goto(path);
 }

@@ -4,17 +4,11 @@
  */
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Carousel,
-  type CarouselAnimation,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { findOtherPlaceAlert } from '@/core/alerts/active';
 import { useAllActiveAlerts } from '@/state/forecasts/hooks';
 import { useGetShownPlaceId, usePlaceIds, useShownPlaceId } from '@/state/places/hooks';
-import { TRANSITION_MS } from '@/theme/layout';
 
 import { useSwitchPlace } from '../../useSwitchPlace';
 import { PlacePage } from './PlacePage';
@@ -23,22 +17,16 @@ import {
   ACTIVATION_DELAY_MS,
   type ActivePlaceStore,
 } from './activePlaceStore';
+import { useSwipeProps } from './useSwipeProps';
 
-/** To loop fewer pages than this, the carousel would render copies of them. */
+/**
+ * A looping carousel does not re-render its items when it moves. To loop fewer pages than this,
+ * it would render copies of them.
+ */
 const MIN_LOOPED_PAGE_COUNT = 3;
-
-/** All pages that are out of view share one offset, so a switch or a swipe moves only two. */
-const OFFSCREEN_OFFSET = 10_000;
 
 /** Pages render in turn, nearest first, since one commit for all would block the UI thread. */
 const PRERENDER_INTERVAL_MS = 150;
-
-const SNAP_ANIMATION: CarouselAnimation = { type: 'timing', duration: TRANSITION_MS };
-
-/** The horizontal threshold exceeds a scroll view's, so the hourly cells claim their drag first. */
-function configurePanGesture(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-20, 20]).failOffsetY([-14, 14]);
-}
 
 export function PlaceCarousel({ width }: { width: number }) {
   const placeIds = usePlaceIds();
@@ -49,34 +37,24 @@ export function PlaceCarousel({ width }: { width: number }) {
   const [activePlaceStore] = useState(createActivePlaceStore);
   const [initialIndex] = useState(() => placeIds.findIndex((id) => id === getShownPlaceId()));
 
-  const getPageStyle = (relativeProgress: number) => {
-    'worklet';
-    const isInView = Math.abs(relativeProgress) < 1;
-    return { transform: [{ translateX: isInView ? relativeProgress * width : OFFSCREEN_OFFSET }] };
-  };
-
   function getPrerenderDelayMs(index: number): number {
     const distance = Math.abs(index - initialIndex);
     return Math.min(distance, placeIds.length - distance) * PRERENDER_INTERVAL_MS;
   }
 
-  function handleSnap(index: number) {
+  const swipeProps = useSwipeProps(width, (index) => {
     const placeId = placeIds[index];
     if (placeId && placeId !== getShownPlaceId()) switchPlace(placeId);
-  }
+  });
 
   return (
     <>
       <Carousel
+        {...swipeProps}
         ref={carouselRef}
         data={placeIds}
-        defaultIndex={Math.min(initialIndex, placeIds.length - 1)}
-        itemSize={width}
+        defaultIndex={initialIndex}
         loop={placeIds.length >= MIN_LOOPED_PAGE_COUNT}
-        itemAnimation={getPageStyle}
-        animation={SNAP_ANIMATION}
-        onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={handleSnap}
         style={styles.carousel}
         renderItem={({ item: placeId, index }) => (
           // The carousel's own `keyExtractor` leaves a reordered page at its old offset.
