@@ -58,7 +58,7 @@ export const GLYPH_LAYERS: Record<ConditionIconName, GlyphLayer[]> = {
     { glyph: 'water', color: 'rain', x: 0.24, y: 0.72, size: 0.24 },
     { glyph: 'water', color: 'rain', x: 0.52, y: 0.72, size: 0.24 },
   ],
-  rain: [{ glyph: 'rainy', color: 'rain', x: 0.13, y: 0.22, size: 0.74 }, RAISED_CLOUD],
+  rain: [{ glyph: 'rainy', color: 'rain', x: 0.13, y: 0.195, size: 0.74 }, RAISED_CLOUD],
   'freezing-rain': [
     RAISED_CLOUD,
     { glyph: 'water', color: 'rain', x: 0.11, y: 0.72, size: 0.24 },

@@ -54,13 +54,20 @@ function AlertBanner({ alert, timezone, isCompact }: AlertBannerProps) {
     >
       <Icon name="warning" color={color} />
       <View style={styles.text}>
-        <Text
-          variant={isCompact ? 'secondaryBold' : 'bodyBold'}
-          numberOfLines={2}
-          style={{ color }}
-        >
-          {alert.headline}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text
+            variant={isCompact ? 'secondaryBold' : 'bodyBold'}
+            numberOfLines={2}
+            style={[styles.text, { color }]}
+          >
+            {alert.headline}
+          </Text>
+          {alert.severity !== 'unknown' && (
+            <Text variant="tiny" maxFontSizeMultiplier={1.3} style={{ color }}>
+              {SEVERITY_LABELS[alert.severity]}
+            </Text>
+          )}
+        </View>
         <Text
           variant={isCompact ? 'caption' : 'secondary'}
           numberOfLines={isCompact ? 1 : 2}
@@ -88,4 +95,5 @@ const styles = StyleSheet.create({
   },
   compactBanner: { paddingVertical: 4 },
   text: { flex: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -4,18 +4,22 @@ import { useEffect } from 'react';
 
 import { useSettings } from '@/state/hooks';
 import { useIsFirstFrame } from '@/state/useIsFirstFrame';
+import { usePalette } from '@/theme/appearance';
 
 import { AlertAnnouncer } from '../alerts/AlertAnnouncer';
 import { ToastHost } from './ToastHost';
 
 export function RootStack() {
   const { isOnboarded } = useSettings();
+  const palette = usePalette();
   const isFirstFrame = useIsFirstFrame();
   useEffect(() => hideSplashScreen(), []);
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+      >
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="search" options={{ animation: 'fade' }} />

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles, usePalette } from '@/theme/appearance';
 import { GUTTER, PILL_RADIUS, TRANSITION_MS } from '@/theme/layout';
@@ -24,6 +24,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { insets, safeWidth, forecastWidth, tabBarBottom } = useLayout();
+  const isMotionReduced = useReducedMotion();
   const activeRouteName = state.routes[state.index]?.name;
 
   // In a wide window the bar sits under the forecast column, and is centered on the other tabs.
@@ -33,7 +34,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <Animated.View
       role="navigation"
-      style={[styles.bar, frame, animations.slide, { transform: [{ translateX }] }]}
+      style={[
+        styles.bar,
+        frame,
+        !isMotionReduced && animations.slide,
+        { transform: [{ translateX }] },
+      ]}
     >
       <FloatingSurface style={styles.capsule}>
         <View role="tablist" aria-label="Screens" style={styles.tabs}>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import { joinParts } from '@/core/text';
@@ -26,7 +26,11 @@ export function ToastHost() {
 function ToastPill({ text, onUndo }: { text: string; onUndo?(): void }) {
   const styles = useStyles();
   const { contentBottom, forecastWidth } = useLayout();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useEffect(() => {
+    // The library lifts a toast above the keyboard on iOS only.
+    if (Platform.OS === 'android') Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 
   // The library may deliver no touch to the toast's content, so a press anywhere on it undoes.
   return (

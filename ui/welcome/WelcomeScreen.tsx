@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '@/state/hooks';
 import { useLocationActions } from '@/state/places/hooks';
@@ -16,11 +16,15 @@ import { Text } from '../Text';
 import { useLayout } from '../useLayout';
 import { Mark } from './Mark';
 
+/** In a shorter window, the mark gives way so that both buttons stay in view. */
+const MARK_MIN_WINDOW_HEIGHT = 640;
+
 export function WelcomeScreen() {
   const palette = usePalette();
   const { columnPadding, contentTop, tabBarBottom } = useLayout();
   const { completeOnboarding } = useSettings();
   const { requestPermission } = useLocationActions();
+  const isShort = useWindowDimensions().height < MARK_MIN_WINDOW_HEIGHT;
   const verticalPadding = { paddingTop: contentTop, paddingBottom: tabBarBottom + CARD_GAP };
 
   return (
@@ -28,13 +32,15 @@ export function WelcomeScreen() {
       <SkyBackground sky={DEFAULT_SKY} />
       <ScrollView contentContainerStyle={[styles.content, columnPadding, verticalPadding]}>
         <View style={styles.identity}>
-          <Mark size={120} />
+          {!isShort && <Mark size={120} />}
           <Text role="heading" variant="display" tone="onSky" style={styles.name}>
             Rainvane
           </Text>
-          <Text variant="lead" tone="onSky">
-            Your places, one tap apart
-          </Text>
+          {!isShort && (
+            <Text variant="lead" tone="onSky">
+              Your places, one tap apart
+            </Text>
+          )}
         </View>
         <Card style={styles.card}>
           <Text variant="reading">Weather where you are</Text>
@@ -59,7 +65,7 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  identity: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 24 },
+  identity: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 12 },
   name: { marginTop: 14, marginBottom: 4, fontFamily: FONTS.bold, fontSize: 40, lineHeight: 46 },
   card: { gap: 10, padding: 22, paddingBottom: 10 },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 2, marginBottom: 10 },

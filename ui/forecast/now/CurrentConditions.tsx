@@ -34,7 +34,11 @@ export function CurrentConditions({ summary, units }: { summary: ForecastSummary
           >
             {summary.temperature}
           </Text>
-          <Text tone="onSky" allowFontScaling={false} style={styles.unit}>
+          <Text
+            tone="onSky"
+            allowFontScaling={false}
+            style={[styles.unit, isNarrow && styles.narrowUnit]}
+          >
             {UNIT_LABELS[units].temperature.replace('°', '')}
           </Text>
         </View>
@@ -42,14 +46,14 @@ export function CurrentConditions({ summary, units }: { summary: ForecastSummary
           <RangeBound icon="caret-up" color={ON_SKY.high} temperature={summary.high} />
           <RangeBound icon="caret-down" color={ON_SKY.low} temperature={summary.low} />
         </View>
-        <ConditionIcon name={summary.icon} size={isNarrow ? 60 : 84} background="sky" />
+        <ConditionIcon name={summary.icon} size={isNarrow ? 54 : 84} background="sky" />
       </View>
-      <Text variant="lead" tone="onSky">
+      <View style={styles.description}>
         <Text variant="lead" tone="onSky" style={styles.condition}>
-          {summary.conditionLabel}
+          {summary.conditionLabel + DOT_SEPARATOR}
         </Text>
-        {`${DOT_SEPARATOR}Feels like ${summary.feelsLike}`}
-      </Text>
+        <Text variant="lead" tone="onSky">{`Feels like ${summary.feelsLike}`}</Text>
+      </View>
     </SpokenGroup>
   );
 }
@@ -77,7 +81,9 @@ const styles = StyleSheet.create({
     fontSize: 25,
     lineHeight: 28,
   },
+  narrowUnit: { bottom: 18, fontSize: 21 },
   range: { flexGrow: 1, gap: 4, marginLeft: 12 },
   bound: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  condition: { fontFamily: FONTS.semibold },
+  description: { flexDirection: 'row', flexWrap: 'wrap' },
+  condition: { flexShrink: 1, fontFamily: FONTS.semibold },
 });
