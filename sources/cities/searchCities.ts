@@ -39,6 +39,7 @@ interface Candidate {
   cityIndex: number;
   score: number;
   keyPrefix: string;
+  isExact: boolean;
 }
 
 type NameFinder = (nameIndex: NameIndex, name: string) => Candidate[];
@@ -63,10 +64,20 @@ export async function searchCities(query: string): Promise<CityMatch[]> {
     ];
   }
 
-  return selectBestCandidates(candidates).map(({ cityIndex, keyPrefix }) => {
+  return createMatches(cityList, selectBestCandidates(candidates));
+}
+
+/** A match on part of an alias looks unrelated to the query, so it goes last unless it is best. */
+function createMatches(cityList: CityList, bestCandidates: Candidate[]): CityMatch[] {
+  const matches: CityMatch[] = [];
+  const partialAliasMatches: CityMatch[] = [];
+  bestCandidates.forEach(({ cityIndex, keyPrefix, isExact }, rank) => {
     const city = createCity(cityList, parseCityRow(getCityLine(cityList, cityIndex)));
-    return { city, matchedRange: findMatchedRange(city.name, keyPrefix) };
+    const matchedRange = findMatchedRange(city.name, keyPrefix);
+    if (matchedRange || isExact || rank === 0) matches.push({ city, matchedRange });
+    else partialAliasMatches.push({ city });
   });
+  return [...matches, ...partialAliasMatches];
 }
 
 /** Every division of `foldedQuery` into a name and a qualifier, longest name first. */
@@ -106,6 +117,7 @@ function scoreEntries(entries: NameEntry[], keyPrefix: string): Candidate[] {
     cityIndex,
     score: key === keyPrefix ? score + EXACT_MATCH_BONUS : score,
     keyPrefix,
+    isExact: key === keyPrefix,
   }));
 }
 
@@ -119,10 +131,10 @@ function applyQualifier(
   const scoreArea = createQualifierScorer(qualifierWords, scoreLabel);
   const scoreRegion = memoize((regionId: string) => scoreArea(getAreaLabels(cityList, regionId)));
   return candidates
-    .map(({ cityIndex, score, keyPrefix }) => ({
-      cityIndex,
-      score: score + scoreRegion(parseRegionId(getCityLine(cityList, cityIndex))),
-      keyPrefix,
+    .map((candidate) => ({
+      ...candidate,
+      score:
+        candidate.score + scoreRegion(parseRegionId(getCityLine(cityList, candidate.cityIndex))),
     }))
     .filter(({ score }) => score > NO_MATCH_SCORE);
 }

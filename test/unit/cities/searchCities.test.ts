@@ -203,3 +203,9 @@ describe('matchedRange', () => {
     expect(match).toEqual({ city: expect.objectContaining({ name: 'Beijing' }) });
   });
 });
+
+test('cities that match by name come before those that match part of an alias', async () => {
+  const names = (await findCities('Winn')).slice(0, 10).map((city) => city.name);
+
+  expect(names.filter((name) => !name.startsWith('Winn'))).toEqual([]);
+});
