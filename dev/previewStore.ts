@@ -7,7 +7,7 @@ import type { Coordinates } from '@/core/geo';
 import { SAMPLE_POSITION, type Scenario } from './scenario';
 
 /** `off` has the permission but no location services; `slow` never delivers a new fix. */
-export type LocationMode = 'allowed' | 'denied' | 'slow' | 'off';
+type LocationMode = 'allowed' | 'denied' | 'slow' | 'off';
 
 export interface PreviewState extends Scenario {
   isOffline: boolean;

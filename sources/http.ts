@@ -16,7 +16,7 @@ export const PROVIDER_URLS = {
   geoMetApi: 'https://api.weather.gc.ca',
 };
 
-export type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'headers' | 'signal'>;
+type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'headers' | 'signal'>;
 
 export interface HttpClient {
   getText(path: string, options?: RequestOptions): Promise<string>;

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
 import type { Sky } from '@/core/forecast/conditions';
@@ -12,7 +12,10 @@ import { getSkyGradient } from '@/theme/skies';
 const MIN_GRADIENT_HEIGHT = 844;
 
 function SkyGradient({ sky }: { sky: Sky }) {
-  return <LinearGradient {...getSkyGradient(sky)} style={styles.gradient} />;
+  const minHeight = MIN_GRADIENT_HEIGHT * useWindowDimensions().fontScale;
+  return (
+    <LinearGradient {...getSkyGradient(sky)} style={[StyleSheet.absoluteFill, { minHeight }]} />
+  );
 }
 
 /** Fills its parent with `sky`. A new sky goes on the hidden one of two layers, which then fade. */
@@ -37,7 +40,6 @@ export function SkyBackground({ sky }: { sky: Sky }) {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  gradient: { position: 'absolute', inset: 0, minHeight: MIN_GRADIENT_HEIGHT },
 });
 
 const animations = css.create({

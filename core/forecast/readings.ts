@@ -93,5 +93,3 @@ export function deriveReadings(conditions: Conditions, units: Units) {
     })),
   };
 }
-
-export type Readings = ReturnType<typeof deriveReadings>;

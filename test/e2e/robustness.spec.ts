@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PLACES, TWENTY_PLACES } from '../support/cities';
 import { launchApp } from './support/app';

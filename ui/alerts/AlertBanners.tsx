@@ -57,7 +57,7 @@ function AlertBanner({ alert, timezone, isCompact }: AlertBannerProps) {
         <View style={styles.firstLine}>
           <Text
             variant={isCompact ? 'secondaryBold' : 'bodyBold'}
-            numberOfLines={2}
+            numberOfLines={4}
             style={[styles.text, { color }]}
           >
             {alert.headline}

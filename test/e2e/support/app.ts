@@ -29,7 +29,7 @@ async function installClock(page: Page, time) {
 }
 
 /** `preview` overrides the state in dev/previewStore.ts. */
-export const formatPreviewEntry = (preview) => ({
+const formatPreviewEntry = (preview) => ({
   preview: JSON.stringify({ version: 0, state: preview }),
 });
 

@@ -1,5 +1,5 @@
 /** Compares the real stores with a plain array under random sequences of user actions. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { CITIES, createSavedPlace } from '../../support/cities';

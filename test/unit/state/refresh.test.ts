@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { SourceError } from '@/core/errors';

@@ -47,7 +47,7 @@ export function Legend({ layer, units, hasVeil }: LegendProps) {
             <Text
               key={label}
               variant="tiny"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={1.15}
               style={[styles.level, { minWidth: `${(100 * bandCount) / BAND_COUNT}%` }]}
             >
               {label}
