@@ -32,6 +32,8 @@ export function createForecastClient(
   const getSnapshot = (place: Place) =>
     queryClient.getQueryData<ForecastSnapshot>(getQueryKey(place));
 
+  const isFetching = (place: Place) => queryClient.isFetching({ queryKey: getQueryKey(place) }) > 0;
+
   /** Components only observe this query. `refreshPlace` decides when it is fetched. */
   function getQueryOptions(place: Place | undefined) {
     return queryOptions({
@@ -110,6 +112,7 @@ export function createForecastClient(
 
   return {
     getSnapshot,
+    isFetching,
     getQueryOptions,
     restoreSnapshot,
     refreshPlace,

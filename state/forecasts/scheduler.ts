@@ -39,7 +39,8 @@ export function startRefreshScheduler(stores: Stores, forecasts: ForecastClient)
       }
       void refreshQueue(async () => {
         const isStillNeeded = canRefresh() && listPlaces(stores).includes(place);
-        if (isStillNeeded) await forecasts.refreshPlace(place, policy);
+        if (isStillNeeded && !forecasts.isFetching(place))
+          await forecasts.refreshPlace(place, policy);
       });
     }
   }
