@@ -51,3 +51,9 @@ export function pruneImages(queryClient: QueryClient): void {
     .slice(0, -MAX_UNUSED_IMAGE_COUNT)
     .forEach((query) => cache.remove(query));
 }
+
+/** Downloads again each failed image that a visible radar needs. */
+export function retryFailedImages(queryClient: QueryClient): void {
+  const filters = { queryKey: IMAGES_KEY, type: 'active', stale: true } as const;
+  void queryClient.refetchQueries(filters, { cancelRefetch: false });
+}

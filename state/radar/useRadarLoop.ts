@@ -1,11 +1,12 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { getFailureKind, type FailureKind } from '@/core/errors';
 import { fillTileTemplate, type ImageArea } from '@/core/radar/imageArea';
 import type { ImageSlot, LoopFrame, RadarFrame, RadarImage, RadarLayer } from '@/core/radar/types';
 
 import { useServices } from '../services';
-import { getFramesQueryOptions } from './queries';
+import { getFramesQueryOptions, retryFailedImages } from './queries';
 import { useImageSlots, type ImageRequest } from './useImageSlots';
 
 const EMPTY_SLOT: ImageSlot = { status: 'loading' };
@@ -39,15 +40,18 @@ export function useRadarLoop(
   isVisible: boolean,
 ): RadarLoop {
   const { radarSource } = useServices();
-  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
+  const queryClient = useQueryClient();
+  const { data, dataUpdatedAt, error, isFetching, isPlaceholderData, refetch } = useQuery({
     ...getFramesQueryOptions(radarSource, layer),
     placeholderData: keepPreviousData,
     subscribed: isVisible && area !== undefined,
   });
 
-  // Images wait for each refresh of the frame list, which therefore also retries the failed ones.
+  // Images wait for each refresh of the frame list, since it may retire the oldest frames.
   const requests = area && data ? listRequests(data, radarSource.veilTemplate, area) : [];
   const images = useImageSlots(requests, { isVisible, isEnabled: !isFetching });
+
+  useEffect(() => retryFailedImages(queryClient), [queryClient, dataUpdatedAt]);
 
   const [veil = EMPTY_SLOT, ...frameSlots] = images.slots;
   const frames = (data ?? []).map(({ time }, index): LoopFrame => {
