@@ -11,7 +11,8 @@ export default defineConfig({
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: { ...PHONE, baseURL, launchOptions: getLaunchOptions() },
+  // Without a GPU, endless animations are costly. Tests of gestures and motion turn them back on.
+  use: { ...PHONE, baseURL, reducedMotion: 'reduce', launchOptions: getLaunchOptions() },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'contract', testDir: 'test/contract', testMatch: '*.spec.ts' },

@@ -13,6 +13,7 @@ export default defineConfig({
   test: {
     env: { TZ: 'America/Toronto' },
     server: { deps: { inline: [ANDROID_WIDGET_PACKAGE] } },
+    maxWorkers: '100%',
     testTimeout: 30_000,
     projects: [
       { extends: true, test: { name: 'unit', include: ['test/unit/**/*.test.ts'] } },

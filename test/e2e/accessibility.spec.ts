@@ -49,16 +49,19 @@ const SCREENS = {
   },
 };
 
+async function listViolations(axe) {
+  const { violations } = await axe.setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
 for (const [name, openScreen] of Object.entries(SCREENS)) {
   test(`${name} has no axe violation in either appearance`, async ({ page }) => {
     await openScreen(page);
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      expect(
-        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      ).toEqual([]);
-    }
+    expect(await listViolations(new AxeBuilder({ page }))).toEqual([]);
+
+    // The dark appearance changes only colors.
+    await page.emulateMedia({ colorScheme: 'dark' });
+    expect(await listViolations(new AxeBuilder({ page }).withRules('color-contrast'))).toEqual([]);
   });
 }
 
@@ -76,6 +79,7 @@ test('the Tab key reaches the tab bar without entering a hidden page', async ({ 
 });
 
 test('the vane sways', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openForecast(page);
   await expect.poll(() => page.evaluate(() => document.getAnimations().length)).toBe(1);
 });

@@ -52,7 +52,7 @@ test('500 quick switches end on the last place tapped, with its own weather', as
 
   const chipIndexes = [...fc.sample(fc.nat(5), { seed: 500, numRuns: 499 }), 5];
   await getChips(page).evaluateAll(async (chips, indexes) => {
-    for (const index of indexes) await window.scheduler.postTask(() => chips[index].click());
+    for (const index of indexes) await Promise.resolve(chips[index].click());
   }, chipIndexes);
 
   await expect(getHeading(page)).toHaveText('Tokyo');

@@ -5,6 +5,8 @@ import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
 import { getButton, getChip, getConditions, getHeading, getReading } from './support/locators';
 import { editWeatherKit, recordRequests } from './support/network';
 
+test.use({ reducedMotion: 'no-preference' });
+
 async function expectShownPlace(page, name) {
   await expect(getChip(page, name)).toHaveAttribute('aria-selected', 'true');
   await expect(getHeading(page)).toHaveText(name);
@@ -15,6 +17,7 @@ async function launchOnPlace(page, selectedId) {
   await launchApp(page, { places: [PLACES.buffalo, PLACES.winnipeg, PLACES.paris], selectedId });
   await expect(getChip(page, 'Paris')).toContainText('°');
   await expectShownPlace(page, PLACES[selectedId].name);
+  await expect(page.getByRole('group', { name: /^Hours of/ })).toBeVisible();
 }
 
 test('a tap on a distant chip shows its forecast without a request', async ({ page }) => {

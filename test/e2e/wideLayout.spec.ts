@@ -7,7 +7,7 @@ import { getChip, getConditions, getDayRows, getHeading, getShownText } from './
 import { recordRequests } from './support/network';
 import { blockBaseMap, getPin, getRadar, RADAR_URL_PATTERN, waitForLoop } from './support/radar';
 
-test.use({ viewport: TABLET_VIEWPORT, reducedMotion: 'reduce' });
+test.use({ viewport: TABLET_VIEWPORT });
 test.beforeEach(({ page }) => blockBaseMap(page));
 
 const places = [PLACES.toronto, PLACES.winnipeg, PLACES.halifax, PLACES.miami];

@@ -1,12 +1,22 @@
 import type { Page } from '@playwright/test';
 
-import { writeSavedPlaces } from '@/core/places/storage';
+import { writeCurrentPlace, writeSavedPlaces } from '@/core/places/storage';
 import { writeSettings } from '@/core/settings';
+import { SAMPLE_POSITION } from '@/dev/scenario';
 
 import { createMemoryStore } from '../../support/memoryStore';
 
 /** Tuesday 14:05 in Toronto, where the test device is. */
 export const START_TIME = Date.parse('2026-05-12T18:05:00Z');
+
+const SAMPLE_CITY = {
+  ...SAMPLE_POSITION,
+  name: 'Chicago',
+  region: 'Illinois',
+  country: 'United States',
+  countryCode: 'US',
+  timezone: 'America/Chicago',
+};
 
 /** Writes `entries` before the first load only, so that a reload is a real restart. */
 export async function seedStorage(page: Page, entries: Record<string, string>) {
@@ -42,6 +52,9 @@ export async function createStorageEntries({
 } = {}) {
   const storage = createMemoryStore();
   await writeSavedPlaces(storage, { places, unreadableLines: [] });
+  if (!preview.position && !preview.locationMode) {
+    await writeCurrentPlace(storage, { ...SAMPLE_CITY, id: 'current', city: SAMPLE_CITY });
+  }
   await writeSettings(storage, {
     units,
     isOnboarded: true,

@@ -18,7 +18,7 @@ export async function getCenter(locator: Locator) {
 export async function dragByTouch(
   page: Page,
   start,
-  { dx = 0, dy = 0, holdMs = 0, beforeRelease = undefined },
+  { dx = 0, dy = 0, holdMs = 0, stepCount = STEP_COUNT, beforeRelease = undefined },
 ) {
   const session = await page.context().newCDPSession(page);
   const startMs = Date.now();
@@ -30,15 +30,15 @@ export async function dragByTouch(
     });
 
   await sendTouch('touchStart', 0, [start]);
-  for (let step = 1; step <= STEP_COUNT; step++) {
-    const fraction = step / STEP_COUNT;
+  for (let step = 1; step <= stepCount; step++) {
+    const fraction = step / stepCount;
     await setTimeout(STEP_MS);
     await sendTouch('touchMove', step, [
       { x: start.x + dx * fraction, y: start.y + dy * fraction },
     ]);
   }
   await beforeRelease?.();
-  await sendTouch('touchEnd', STEP_COUNT + holdMs / STEP_MS, []);
+  await sendTouch('touchEnd', stepCount + holdMs / STEP_MS, []);
   await session.detach();
 }
 
