@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE } from './scripts/browser';
@@ -6,7 +8,7 @@ const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 
 export default defineConfig({
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   retries: 0,
   timeout: 60_000,
   expect: { timeout: 10_000 },

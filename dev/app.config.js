@@ -7,7 +7,7 @@ module.exports = {
   version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: './favicon.png' },
+  web: { output: 'single', favicon: `${__dirname}/favicon.png` },
   experiments: { reactCompiler: true },
   extra: { router: { sitemap: false } },
 };
