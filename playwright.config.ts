@@ -4,7 +4,8 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE } from './scripts/browser';
 
-const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
+const { PORT = '4173', SERVER_SCRIPT = 'preview' } = process.env;
+const baseURL = `http://127.0.0.1:${PORT}`;
 
 export default defineConfig({
   fullyParallel: true,
@@ -20,7 +21,8 @@ export default defineConfig({
     { name: 'contract', testDir: 'test/contract', testMatch: '*.spec.ts' },
   ],
   webServer: {
-    command: 'npm run preview',
+    command: `npm run ${SERVER_SCRIPT}`,
+    env: { PORT },
     url: baseURL,
     reuseExistingServer: !process.env.CI,
     timeout: 300_000,

@@ -13,7 +13,10 @@ const LIVE_PORT = '8082';
 
 function startMetro(defaultPort: string, env: Record<string, string>) {
   const port = process.env.PORT ?? defaultPort;
-  return runExpo(['start', 'dev', '--localhost', '--port', port], { env });
+  return runExpo(['start', 'dev', '--localhost', '--port', port], {
+    // Metro has no URL for a lazy module outside the project root, such as the city list.
+    env: { ...env, EXPO_NO_METRO_LAZY: '1' },
+  });
 }
 
 async function startWithSampleServer() {
