@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-root-toast';
@@ -25,7 +26,9 @@ export function ToastHost() {
 
 function ToastPill({ text, onUndo }: { text: string; onUndo?(): void }) {
   const styles = useStyles();
-  const { contentBottom, forecastWidth } = useLayout();
+  const { isWide, contentTop, contentBottom, forecastWidth } = useLayout();
+  // In the two-column layout, the bottom center holds the radar's controls.
+  const isAtTop = usePathname() === '/' && isWide;
   useEffect(() => {
     // The library lifts a toast above the keyboard on iOS only.
     if (Platform.OS === 'android') Keyboard.dismiss();
@@ -36,7 +39,7 @@ function ToastPill({ text, onUndo }: { text: string; onUndo?(): void }) {
   return (
     <Toast
       visible
-      position={-contentBottom}
+      position={isAtTop ? contentTop : -contentBottom}
       opacity={1}
       shadow={false}
       hideOnPress={false}
@@ -65,6 +68,7 @@ const useStyles = createThemedStyles((palette) => ({
     gap: 12,
     marginHorizontal: 0,
     paddingHorizontal: 22,
+    paddingVertical: 0,
     borderRadius: CARD_RADIUS,
     backgroundColor: palette.toast,
     boxShadow: palette.floatingShadow,
