@@ -11,4 +11,6 @@ export interface SystemService {
   watchConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Reports whether the app is in the foreground now, then each change. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Reports the Reduce Motion setting, then each change. */
+  watchReduceMotion(listener: (isMotionReduced: boolean) => void): Unsubscribe;
 }

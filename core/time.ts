@@ -1,5 +1,5 @@
 /** Instants and time zones. All zone arithmetic goes through `getUtcOffsetMs`. */
-import { tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz/tzOffset';
 
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;

@@ -34,4 +34,10 @@ export const deviceSystem: SystemService = {
     const subscription = AppState.addEventListener('change', reportStatus);
     return () => subscription.remove();
   },
+
+  watchReduceMotion(listener) {
+    void AccessibilityInfo.isReduceMotionEnabled().then(listener);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', listener);
+    return () => subscription.remove();
+  },
 };

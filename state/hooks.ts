@@ -12,6 +12,9 @@ export const useIsOnline = () => useStore(useApp().stores.system, (state) => sta
 export const useIsForeground = () =>
   useStore(useApp().stores.system, (state) => state.isForeground);
 
+export const useIsMotionReduced = () =>
+  useStore(useApp().stores.system, (state) => state.isMotionReduced);
+
 export const useNotice = () => useStore(useApp().stores.notices, (state) => state.notice);
 
 export const useSettings = () => useStore(useApp().stores.settings);

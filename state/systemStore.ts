@@ -1,4 +1,4 @@
-/** Mirrors the clock, connectivity and foreground state, so that everything reads one value. */
+/** Mirrors the clock and the system's state, so that everything reads one value. */
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
@@ -13,6 +13,7 @@ interface SystemState {
   uses24HourClock: boolean;
   isOnline: boolean;
   isForeground: boolean;
+  isMotionReduced: boolean;
 }
 
 function readClock({ clock, system }: Services) {
@@ -27,6 +28,7 @@ export function createSystemStore(services: Services) {
     ...readClock(services),
     isOnline: true,
     isForeground: false,
+    isMotionReduced: true,
   }));
 }
 
@@ -55,9 +57,14 @@ export function watchSystem(services: Services, store: SystemStore): Unsubscribe
     store.setState({ ...readClock(services), isForeground });
   });
 
+  const stopReduceMotion = services.system.watchReduceMotion((isMotionReduced) =>
+    store.setState({ isMotionReduced }),
+  );
+
   return () => {
     clearTimeout(tickTimer);
     stopConnectivity();
     stopForeground();
+    stopReduceMotion();
   };
 }

@@ -2,11 +2,12 @@ import { isEqual } from 'es-toolkit/predicate';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 
 import type { Sky } from '@/core/forecast/conditions';
 import { TRANSITION_MS } from '@/theme/layout';
 import { getSkyGradient } from '@/theme/skies';
+
+import { MotionView } from './motion/MotionView';
 
 /** In a shorter window the gradient is cropped, which keeps white text off its light end. */
 const MIN_GRADIENT_HEIGHT = 844;
@@ -29,11 +30,12 @@ export function SkyBackground({ sky }: { sky: Sky }) {
   return (
     <View style={styles.container}>
       <SkyGradient sky={back} />
-      <Animated.View
-        style={[StyleSheet.absoluteFill, animations.fade, { opacity: isFrontShown ? 1 : 0 }]}
+      <MotionView
+        motion={motions.fade}
+        style={[StyleSheet.absoluteFill, { opacity: isFrontShown ? 1 : 0 }]}
       >
         <SkyGradient sky={front} />
-      </Animated.View>
+      </MotionView>
     </View>
   );
 }
@@ -42,10 +44,10 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden' },
 });
 
-const animations = css.create({
+const motions = {
   fade: {
     transitionProperty: 'opacity',
     transitionDuration: TRANSITION_MS,
     transitionTimingFunction: 'ease-out',
   },
-});
+} as const;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFirstFrame } from '@/state/useIsFirstFrame';
 import { ON_SKY } from '@/theme/colors';
 import { SystemAppearance } from '@/ui/shell/SystemAppearance';
 import { Text } from '@/ui/Text';
@@ -11,6 +12,7 @@ import { SamplePanel } from './SamplePanel';
 /** Sits in the strip at the top that every screen leaves free for the status bar. */
 export function SampleTag() {
   const { isOpen } = usePanelStore();
+  if (useIsFirstFrame()) return null;
   return (
     <SystemAppearance>
       <View role="complementary" style={styles.anchor}>

@@ -55,6 +55,10 @@ export function useSummary(snapshot: ForecastSnapshot | undefined): ForecastSumm
   return moment && deriveSummary(moment, units);
 }
 
+export function useHasNextHour(snapshot: ForecastSnapshot | undefined): boolean {
+  return useTimeSelector((now) => snapshot?.minutes?.some(({ time }) => time >= now) ?? false);
+}
+
 export function useActiveAlerts(snapshot: ForecastSnapshot | undefined): Alert[] {
   return useTimeSelector((now) => selectActiveAlerts(snapshot?.alerts ?? [], now));
 }

@@ -52,6 +52,7 @@ export async function createDevice({ places = [], permission = 'granted' } = {})
       createUuid: () => `uuid-${++uuidCount}`,
       watchConnectivity: connectivity.watch,
       watchForeground: foreground.watch,
+      watchReduceMotion: createObservable(false).watch,
     },
     location: {
       getPermission: vi.fn(async () => ({ permission, canRequest: false })),

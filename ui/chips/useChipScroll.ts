@@ -1,8 +1,8 @@
 import { clamp, sum } from 'es-toolkit/math';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '@/state/hooks';
 import { GUTTER } from '@/theme/layout';
 
 export const CHIP_GAP = 6;
@@ -16,7 +16,7 @@ export function useChipScroll(chipIds: string[], selectedId: string | undefined)
   const scrollOffset = useRef(0);
   const [stripWidth, setStripWidth] = useState(0);
   const [chipWidths, setChipWidths] = useState<Record<string, number>>({});
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   const selectedIndex = chipIds.findIndex((id) => id === selectedId);
   const widths = chipIds.map((id) => chipWidths[id] ?? 0);

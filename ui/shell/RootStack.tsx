@@ -7,6 +7,7 @@ import { useIsFirstFrame } from '@/state/useIsFirstFrame';
 import { usePalette } from '@/theme/appearance';
 
 import { AlertAnnouncer } from '../alerts/AlertAnnouncer';
+import { MotionReadyContext } from '../motion/MotionView';
 import { ToastHost } from './ToastHost';
 
 export function RootStack() {
@@ -16,7 +17,7 @@ export function RootStack() {
   useEffect(() => hideSplashScreen(), []);
 
   return (
-    <>
+    <MotionReadyContext value={!isFirstFrame}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
       >
@@ -32,6 +33,6 @@ export function RootStack() {
       </Stack>
       {!isFirstFrame && <ToastHost />}
       {!isFirstFrame && <AlertAnnouncer />}
-    </>
+    </MotionReadyContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '@/state/hooks';
 import { createThemedStyles, usePalette } from '@/theme/appearance';
 import { GUTTER, PILL_RADIUS, TRANSITION_MS } from '@/theme/layout';
 
@@ -12,6 +12,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { TAB_BAR_HEIGHT, useLayout } from '../useLayout';
 import { FloatingSurface } from './FloatingSurface';
+import { MotionView } from '../motion/MotionView';
 
 const TABS = [
   { routeName: 'index', label: 'Forecast', icon: 'partly-sunny' },
@@ -24,7 +25,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { insets, safeWidth, forecastWidth, tabBarBottom } = useLayout();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const activeRouteName = state.routes[state.index]?.name;
 
   // In a wide window the bar sits under the forecast column, and is centered on the other tabs.
@@ -32,14 +33,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const frame = { left: insets.left, bottom: tabBarBottom, width: forecastWidth };
 
   return (
-    <Animated.View
+    <MotionView
       role="navigation"
-      style={[
-        styles.bar,
-        frame,
-        !isMotionReduced && animations.slide,
-        { transform: [{ translateX }] },
-      ]}
+      motion={!isMotionReduced && motions.slide}
+      style={[styles.bar, frame, { transform: [{ translateX }] }]}
     >
       <FloatingSurface style={styles.capsule}>
         <View role="tablist" aria-label="Screens" style={styles.tabs}>
@@ -77,7 +74,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           style={styles.search}
         />
       </FloatingSurface>
-    </Animated.View>
+    </MotionView>
   );
 }
 
@@ -90,6 +87,6 @@ const useStyles = createThemedStyles((palette) => ({
   search: { width: TAB_BAR_HEIGHT, height: TAB_BAR_HEIGHT },
 }));
 
-const animations = css.create({
+const motions = {
   slide: { transitionProperty: 'transform', transitionDuration: TRANSITION_MS },
-});
+} as const;

@@ -1,6 +1,5 @@
 import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { getNearestAngle } from '@/core/forecast/wind';
@@ -8,9 +7,10 @@ import { usePalette } from '@/theme/appearance';
 import { TRANSITION_MS } from '@/theme/layout';
 import { ARROW_PATH } from '@/theme/mark';
 
-import { useCanAnimate } from '../../useCanAnimate';
+import { useCanAnimate } from '../../motion/useCanAnimate';
 import { PageActiveContext } from '../pager/pageState';
 import { CompassDial, DIAL_SVG_PROPS } from './CompassDial';
+import { MotionView } from '../../motion/MotionView';
 
 /** A 45° sector under the arrow's tail. */
 const TAIL_SECTOR_PATH = 'M50 50L68.8 95.3A49 49 0 0 1 31.2 95.3Z';
@@ -55,27 +55,27 @@ function Arrow({ directionDeg, gustExcessKph }: Required<VaneProps>) {
   if (nextRotationDeg !== rotationDeg) setRotationDeg(nextRotationDeg);
 
   const rotation = { transform: [{ rotate: `${rotationDeg}deg` }] };
-  const sway = [animations.sway, { animationName: createSwayKeyframes(gustExcessKph) }];
+  const sway = { ...motions.sway, animationName: createSwayKeyframes(gustExcessKph) };
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, canAnimate && animations.turn, rotation]}>
+    <MotionView motion={canAnimate && motions.turn} style={[StyleSheet.absoluteFill, rotation]}>
       <Svg {...DIAL_SVG_PROPS}>
         <Path d={TAIL_SECTOR_PATH} fill={palette.action} fillOpacity={0.16} />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, isActive && canAnimate && sway]}>
+      <MotionView motion={isActive && canAnimate && sway} style={StyleSheet.absoluteFill}>
         <Svg {...DIAL_SVG_PROPS}>
           <Path d={ARROW_PATH} fill={palette.action} />
         </Svg>
-      </Animated.View>
-    </Animated.View>
+      </MotionView>
+    </MotionView>
   );
 }
 
-const animations = css.create({
+const motions = {
   turn: { transitionProperty: 'transform', transitionDuration: TRANSITION_MS },
   sway: {
     animationDuration: 4200,
     animationIterationCount: 'infinite',
     animationTimingFunction: 'ease-in-out',
   },
-});
+} as const;

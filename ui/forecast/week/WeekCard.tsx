@@ -1,19 +1,27 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deriveDays, type DayView } from '@/core/forecast/days';
 import { deriveHours } from '@/core/forecast/hours';
+import { useHasNextHour } from '@/state/forecasts/hooks';
 import { CARD_PADDING } from '@/theme/layout';
 
 import { Card, Divider } from '../../Card';
 import { CardTitle } from '../CardTitle';
+import { DeferredSection } from '../pager/DeferredSection';
 import type { ForecastCardProps } from '../types';
 import { DaySummary } from './DaySummary';
 import { HourlyCells } from './HourlyCells';
 
+/** The chips, the conditions, the wind, this card's title and today's hours. */
+const MIN_HEIGHT_ABOVE_ROWS = 560;
+const NEXT_HOUR_HEIGHT = 155;
+const DAY_ROW_HEIGHT = 54;
+
 export function WeekCard(props: ForecastCardProps) {
   const { snapshot, moment, options } = props;
   const days = deriveDays(snapshot.daily, moment.date, options.units);
+  const rowsTop = MIN_HEIGHT_ABOVE_ROWS + (useHasNextHour(snapshot) ? NEXT_HOUR_HEIGHT : 0);
   if (days.length === 0) return null;
 
   return (
@@ -22,10 +30,10 @@ export function WeekCard(props: ForecastCardProps) {
         <CardTitle title={`${days.length}-day forecast`} icon="calendar-clear-outline" />
       </View>
       {days.map((day, index) => (
-        <Fragment key={day.date}>
+        <DeferredSection key={day.date} minTop={index === 0 ? 0 : rowsTop + index * DAY_ROW_HEIGHT}>
           {index > 0 && <Divider variant="inset" />}
           <ExpandableDay {...props} day={day} />
-        </Fragment>
+        </DeferredSection>
       ))}
     </Card>
   );

@@ -8,7 +8,7 @@ import { PILL_RADIUS } from '@/theme/layout';
 import { MAP_COLORS } from '@/theme/radar';
 
 import { SpokenGroup } from '../../SpokenGroup';
-import { useCanAnimate } from '../../useCanAnimate';
+import { useCanAnimate } from '../../motion/useCanAnimate';
 
 const HALO_SIZE = 38;
 const DOT_SIZE = 18;
