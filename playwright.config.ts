@@ -4,7 +4,8 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE } from './scripts/browser';
 
-const { PORT = '4173', SERVER_SCRIPT = 'preview' } = process.env;
+const PORT = process.env.PORT ?? '4173';
+const SERVER_SCRIPT = process.env.SERVER_SCRIPT ?? 'preview';
 const baseURL = `http://127.0.0.1:${PORT}`;
 
 export default defineConfig({
