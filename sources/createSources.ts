@@ -36,8 +36,8 @@ export function createSources({ createAxiosInstance, ...options }: SourceOptions
     describePosition: (...args) => getPlaceSearch().describePosition(...args),
   };
   const radarSource: RadarSource = {
-    get veilTemplate() {
-      return getRadarSource().veilTemplate;
+    get maskTemplate() {
+      return getRadarSource().maskTemplate;
     },
     fetchFrames: (...args) => getRadarSource().fetchFrames(...args),
     fetchImage: (...args) => getRadarSource().fetchImage(...args),

@@ -11,10 +11,10 @@ export const MAP_COLORS = {
   pin: '#1F6FD0',
   pinRing: '#FFFFFF',
   pinShadow: '0 1px 5px rgba(0, 0, 0, 0.5)',
-  /** The veil as it looks over `land`. */
-  veil: '#50565E',
+  /** The mask as it looks over `land`. */
+  mask: '#50565E',
 };
 
 export const ECHO_OPACITY = 0.7;
-/** The veil's own pixels are already half transparent. */
-export const VEIL_OPACITY = 0.6;
+/** The mask's own pixels are already half transparent. */
+export const MASK_OPACITY = 0.6;

@@ -1,4 +1,4 @@
-/** Where radar is requested at all. Within that, the veil shows what no radar reaches. */
+/** Where radar is requested at all. Within that, the mask shows what no radar reaches. */
 import type { Place } from '../places/types';
 import { intersectsBounds, type Bounds } from './mercator';
 

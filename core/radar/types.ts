@@ -19,7 +19,7 @@ export interface RadarSource {
   /** Downloads a filled template, and resolves to a URI that an `Image` can show offline. */
   fetchImage(url: string, signal?: AbortSignal): Promise<string>;
   /** The template of an image that is transparent wherever a radar reaches. */
-  veilTemplate: string;
+  maskTemplate: string;
 }
 
 export interface RadarImage {
@@ -27,11 +27,11 @@ export interface RadarImage {
   url: string;
   uri: string;
   area: ImageArea;
-  /** The time of its frame. The veil has none. */
+  /** The time of its frame. The mask has none. */
   time?: Timestamp;
 }
 
-/** The images of one frame, or of the veil, while the view changes. */
+/** The images of one frame, or of the mask, while the view changes. */
 export interface ImageSlot {
   /** The state of the image for the current view. `ready` means downloaded and decoded. */
   status: 'loading' | 'ready' | 'failed';

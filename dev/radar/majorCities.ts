@@ -6,12 +6,12 @@ const MAJOR_CITY_POPULATION = 15_000;
 
 export type MajorCity = Pick<CityRow, 'name' | 'lat' | 'lon' | 'population'>;
 
-/** Cities above `MAJOR_CITY_POPULATION`, without neighbourhoods, largest first. */
+/** Cities above `MAJOR_CITY_POPULATION`, without neighborhoods, largest first. */
 export async function listMajorCities(): Promise<MajorCity[]> {
   const { cityLines } = await loadCityList();
   return cityLines
     .map(parseCityRow)
-    .filter((row) => row.population > MAJOR_CITY_POPULATION && !row.isNeighbourhood)
+    .filter((row) => row.population > MAJOR_CITY_POPULATION && !row.isNeighborhood)
     .map(({ name, lat, lon, population }) => ({ name, lat, lon, population }))
     .sort((first, second) => second.population - first.population);
 }

@@ -6,7 +6,7 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { labelNamesakes, mergeNamesakes } from './namesakes';
-import { flagNeighbourhoods } from './neighbourhoods';
+import { flagNeighborhoods } from './neighborhoods';
 import { readGeoNames } from './readGeoNames';
 import { createModuleTables, type Tables } from './tables';
 
@@ -30,7 +30,7 @@ function writeModule(moduleName: string, tables: Tables): void {
   writeGeneratedFile(`${moduleName}.d.ts`, declarations);
 }
 
-const cities = labelNamesakes(flagNeighbourhoods(mergeNamesakes(readGeoNames())));
+const cities = labelNamesakes(flagNeighborhoods(mergeNamesakes(readGeoNames())));
 const moduleTables = createModuleTables(cities);
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

@@ -11,7 +11,7 @@ const SCORE_PER_POPULATION_DECADE = 6;
 /** Stands in for the population of places that GeoNames lists with none. */
 const MIN_SCORED_POPULATION = 100;
 const HOME_COUNTRY_BONUS = 2;
-const NEIGHBOURHOOD_PENALTY = 3;
+const NEIGHBORHOOD_PENALTY = 3;
 const LATER_WORD_PENALTY = 8;
 const ALIAS_PENALTY = 11;
 /** For an alias that is the name's initials, such as "LA". */
@@ -25,12 +25,12 @@ const CODE_ALIAS = /^[A-Z]{2,4}$/;
 /** Nobody starts a search at the "de" of "Rio de Janeiro". */
 const LEADING_PARTICLE = /^(\S{1,2}|and|the|del|der|des|dos|das|les|sur) /;
 
-function scoreCity({ population, countryCode, isNeighbourhood }: SourceCity): number {
+function scoreCity({ population, countryCode, isNeighborhood }: SourceCity): number {
   const decades = Math.log10(Math.max(population, MIN_SCORED_POPULATION));
   return (
     Math.round(SCORE_PER_POPULATION_DECADE * decades) +
     (HOME_COUNTRY_CODES.includes(countryCode) ? HOME_COUNTRY_BONUS : 0) -
-    (isNeighbourhood ? NEIGHBOURHOOD_PENALTY : 0)
+    (isNeighborhood ? NEIGHBORHOOD_PENALTY : 0)
   );
 }
 

@@ -11,13 +11,13 @@ const NEARBY_CITY_RADIUS_KM = 100;
 /** Added to each distance, so that an adjacent suburb does not outweigh a well-known city. */
 const DISTANCE_OFFSET_KM = 10;
 
-/** Each group has its towns before its neighbourhoods, and then the largest first. */
+/** Each group has its towns before its neighborhoods, and then the largest first. */
 function groupNamesakes(cities: SourceCity[]): SourceCity[][] {
   const groups = groupBy(cities, ({ name, regionName, countryCode }) =>
     [createSearchKey(name), regionName, countryCode].join('\t'),
   );
   return Object.values(groups).map((group) =>
-    orderBy(group, ['isNeighbourhood', 'population'], ['asc', 'desc']),
+    orderBy(group, ['isNeighborhood', 'population'], ['asc', 'desc']),
   );
 }
 
@@ -36,7 +36,7 @@ export function mergeNamesakes(cities: SourceCity[]): SourceCity[] {
 
 /** Sets a `nearbyCityName` that is unique in its group. `cities` must be sorted by latitude. */
 export function labelNamesakes(cities: SourceCity[]): SourceCity[] {
-  const towns = cities.filter((city) => !city.isNeighbourhood);
+  const towns = cities.filter((city) => !city.isNeighborhood);
   const labels = new Map<SourceCity, string | undefined>();
   for (const group of groupNamesakes(cities).filter(({ length }) => length > 1)) {
     for (const city of group) {

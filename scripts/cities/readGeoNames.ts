@@ -68,7 +68,7 @@ export function readGeoNames(): SourceCity[] {
       population,
       timezone,
       featureCode,
-      isNeighbourhood: featureCode === 'PPLX',
+      isNeighborhood: featureCode === 'PPLX',
     });
   }
 
@@ -101,6 +101,6 @@ function createSupplementaryCity(city: RecentCity): SourceCity {
     alternateNames: [],
     population: MIN_POPULATION,
     timezone,
-    isNeighbourhood: false,
+    isNeighborhood: false,
   };
 }

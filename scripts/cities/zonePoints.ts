@@ -1,7 +1,7 @@
 /**
  * Far from towns, the nearest town can be in another zone or country, or too far away to count.
  * Zone points are the grid points that must be added for the nearest-point rule to agree with
- * geo-tz on all remote land (the condensed nearest neighbour algorithm).
+ * geo-tz on all remote land (the condensed nearest neighbor algorithm).
  */
 import { range, sortedIndexBy } from 'es-toolkit/compat';
 import { find as findTimezones } from 'geo-tz/all';
@@ -74,7 +74,7 @@ export function listZonePoints(
   countryCodesByTimezone: Map<string, string>,
 ): ZonePoint[] {
   const towns = cities
-    .filter((city) => !city.isNeighbourhood)
+    .filter((city) => !city.isNeighborhood)
     .map(({ lat, lon, countryCode, timezone }) => ({ lat, lon, countryCode, timezone }));
   const samples = listRemoteSamples(towns, countryCodesByTimezone);
   const zonePoints: ZonePoint[] = [];

@@ -6,14 +6,14 @@ export interface CityRow extends Coordinates {
   /** The key of a line in the `regions` table, such as "CA.08". */
   regionId: string;
   population: number;
-  /** A neighbourhood can be searched for, but never names a position. */
-  isNeighbourhood: boolean;
+  /** A neighborhood can be searched for, but never names a position. */
+  isNeighborhood: boolean;
   /** Set only where it differs from the region's zone. */
   timezone?: string;
   nearbyCityName?: string;
 }
 
-const NEIGHBOURHOOD_FLAG = 'N';
+const NEIGHBORHOOD_FLAG = 'N';
 
 export function formatCityRow(row: CityRow): string {
   return [
@@ -22,7 +22,7 @@ export function formatCityRow(row: CityRow): string {
     row.name,
     row.regionId,
     row.population,
-    row.isNeighbourhood ? NEIGHBOURHOOD_FLAG : '',
+    row.isNeighborhood ? NEIGHBORHOOD_FLAG : '',
     row.timezone,
     row.nearbyCityName,
   ]
@@ -39,7 +39,7 @@ export function parseCityRow(line: string): CityRow {
     name,
     regionId,
     population: Number(population),
-    isNeighbourhood: flag === NEIGHBOURHOOD_FLAG,
+    isNeighborhood: flag === NEIGHBORHOOD_FLAG,
     timezone: timezone || undefined,
     nearbyCityName,
   };

@@ -45,11 +45,11 @@ export async function describePosition(
   return (await describeRemotePosition(cityList, position)) ?? { timezone: deviceTimezone };
 }
 
-/** Nearest first, without neighbourhoods. */
+/** Nearest first, without neighborhoods. */
 function findTowns(cityList: CityList, position: Coordinates, radiusKm: number): NearbyTown[] {
   return findNearby(cityList.cityLines, parseCoordinates, position, radiusKm)
     .map(({ item, distanceKm }) => ({ row: parseCityRow(item), distanceKm }))
-    .filter(({ row }) => !row.isNeighbourhood)
+    .filter(({ row }) => !row.isNeighborhood)
     .map(({ row, distanceKm }) => ({
       city: createCity(cityList, row),
       distanceKm,

@@ -17,7 +17,7 @@ const LAYER_PARAMS = {
 };
 
 // Without a `TIME` this is the newest coverage, and its URL stays the same from scan to scan.
-const VEIL_PARAMS = { LAYERS: 'RADAR_COVERAGE_RRAI.INV', STYLES: 'Radar-Coverage_Inv-LightGray' };
+const MASK_PARAMS = { LAYERS: 'RADAR_COVERAGE_RRAI.INV', STYLES: 'Radar-Coverage_Inv-LightGray' };
 
 // The query is joined unescaped, which keeps the braces of the placeholders.
 function createTileTemplate(layerParams: Record<string, string>): string {
@@ -40,7 +40,7 @@ export function createRadarSource(client: HttpClient): RadarSource {
   const limitDownloads = pLimit(MAX_CONCURRENT_DOWNLOADS);
 
   return {
-    veilTemplate: createTileTemplate(VEIL_PARAMS),
+    maskTemplate: createTileTemplate(MASK_PARAMS),
 
     async fetchFrames(layer, signal) {
       const layerParams = LAYER_PARAMS[layer];

@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@/core/time';
 
 const SCAN_INTERVAL_MS = 6 * MINUTE_MS;
 
-/** The frames and the veil of four earlier views. */
+/** The frames and the mask of four earlier views. */
 const MAX_UNUSED_IMAGE_COUNT = 4 * (FRAME_COUNT + 1);
 const UNUSED_IMAGE_LIFETIME_MS = 15 * MINUTE_MS;
 

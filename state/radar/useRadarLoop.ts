@@ -14,7 +14,7 @@ const EMPTY_SLOT: ImageSlot = { status: 'loading' };
 export interface RadarLoop {
   /** Oldest first. Empty until the scan times are known. */
   frames: LoopFrame[];
-  veil: ImageSlot;
+  mask: ImageSlot;
   /** Why there is no frame at all. */
   failure?: FailureKind;
   retry(): void;
@@ -23,14 +23,14 @@ export interface RadarLoop {
   onImageError(image: RadarImage): void;
 }
 
-/** In download order: the veil, then the frames from newest to oldest. */
-function listRequests(frames: RadarFrame[], veilTemplate: string, area: ImageArea): ImageRequest[] {
+/** In download order: the mask, then the frames from newest to oldest. */
+function listRequests(frames: RadarFrame[], maskTemplate: string, area: ImageArea): ImageRequest[] {
   const frameRequests = frames.map(({ time, tileTemplate }) => ({
     time,
     area,
     url: fillTileTemplate(tileTemplate, area),
   }));
-  return [{ area, url: fillTileTemplate(veilTemplate, area) }, ...frameRequests.reverse()];
+  return [{ area, url: fillTileTemplate(maskTemplate, area) }, ...frameRequests.reverse()];
 }
 
 /** Requests nothing without an `area`, or unless `isVisible`. */
@@ -48,12 +48,12 @@ export function useRadarLoop(
   });
 
   // Images wait for each refresh of the frame list, since it may retire the oldest frames.
-  const requests = area && data ? listRequests(data, radarSource.veilTemplate, area) : [];
+  const requests = area && data ? listRequests(data, radarSource.maskTemplate, area) : [];
   const images = useImageSlots(requests, { isVisible, isEnabled: !isFetching });
 
   useEffect(() => retryFailedImages(queryClient), [queryClient, dataUpdatedAt]);
 
-  const [veil = EMPTY_SLOT, ...frameSlots] = images.slots;
+  const [mask = EMPTY_SLOT, ...frameSlots] = images.slots;
   const frames = (data ?? []).map(({ time }, index): LoopFrame => {
     const slot = frameSlots.at(-1 - index) ?? EMPTY_SLOT;
     // Placeholder frames belong to the previous layer.
@@ -63,7 +63,7 @@ export function useRadarLoop(
 
   return {
     frames,
-    veil,
+    mask,
     failure: hasFailed && !isFetching ? getFailureKind(error ?? images.error) : undefined,
     retry: () => void refetch(),
     onImageLoad: images.onImageLoad,

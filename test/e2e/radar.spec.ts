@@ -30,7 +30,7 @@ test('Toronto plays its frames with their times and a legend, from 15 requests',
 
   const [frames] = await Promise.all([watchShownFrames(page, 3), getButton(page, 'Play').tap()]);
 
-  // One frame and the veil are drawn at every step.
+  // One frame and the mask are drawn at every step.
   expect(frames).toEqual(['12:00', '12:12', '12:18'].map((time) => ({ time, imageCount: 2 })));
   await expect(getButton(page, 'Pause')).toBeVisible();
   expect(requests).toHaveLength(15);

@@ -68,7 +68,7 @@ test('the radar loads by itself when the connection returns', async ({ page, con
   await expectShownTime(page, '14:00');
 });
 
-test('the legend says that coverage is unknown if the veil fails', async ({ page }) => {
+test('the legend says that coverage is unknown if the mask fails', async ({ page }) => {
   await page.route(/RADAR_COVERAGE/, (route) => route.fulfill({ status: 500 }));
   await launchRadar(page, { selectedId: 'iqaluit' });
   await expect(getLegend(page)).toHaveAccessibleName(/Coverage unknown/);

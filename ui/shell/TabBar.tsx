@@ -7,12 +7,12 @@ import { GUTTER, PILL_RADIUS, TRANSITION_MS } from '@/theme/layout';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { MotionView } from '../motion/MotionView';
 import { openSearch } from '../navigation';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { TAB_BAR_HEIGHT, useLayout } from '../useLayout';
 import { FloatingSurface } from './FloatingSurface';
-import { MotionView } from '../motion/MotionView';
 
 const TABS = [
   { routeName: 'index', label: 'Forecast', icon: 'partly-sunny' },

@@ -5,7 +5,7 @@ import { toMercator } from '@/core/radar/mercator';
 
 import { getPixelCenter, toPixel, type Raster } from './raster';
 
-const VEIL_COLOR = 'rgba(181, 181, 181, 0.5)';
+const MASK_COLOR = 'rgba(181, 181, 181, 0.5)';
 
 const COVERED_CIRCLES: [lat: number, lon: number, radiusKm: number][] = [
   // The lower 48 states
@@ -39,9 +39,9 @@ const COVERED_CIRCLES: [lat: number, lon: number, radiusKm: number][] = [
   [18, -66, 300],
 ];
 
-export function drawVeil(raster: Raster): Uint32Array {
+export function drawMask(raster: Raster): Uint32Array {
   const { bounds, width, height } = raster;
-  const pixels = new Uint32Array(width * height).fill(toPixel(VEIL_COLOR));
+  const pixels = new Uint32Array(width * height).fill(toPixel(MASK_COLOR));
   const toColumn = (x: number) =>
     clamp(Math.round(((x - bounds.minX) / (bounds.maxX - bounds.minX)) * width), 0, width);
 
@@ -61,8 +61,8 @@ export function drawVeil(raster: Raster): Uint32Array {
 
 /** Makes `pixels` transparent wherever no radar reaches. */
 export function clearUncoveredPixels(raster: Raster, pixels: Uint32Array): void {
-  const veil = drawVeil(raster);
+  const mask = drawMask(raster);
   for (let index = 0; index < pixels.length; index++) {
-    if (veil[index]) pixels[index] = 0;
+    if (mask[index]) pixels[index] = 0;
   }
 }

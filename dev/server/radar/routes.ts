@@ -7,16 +7,16 @@ import type { Timestamp } from '@/core/time';
 import { applyFault } from '../request';
 import { createWmsException, getWmsParams } from '../wms';
 import { createCapabilities, listScanInstants } from './capabilities';
-import { drawVeil } from './coverage';
+import { drawMask } from './coverage';
 import { drawEchoes } from './echoes';
 import { createPngResponse, parseRaster } from './raster';
 
 type WmsParams = ReturnType<typeof getWmsParams>;
 
-const LAYERS = new Map<string, { kind: RadarLayer | 'veil'; style: string }>([
+const LAYERS = new Map<string, { kind: RadarLayer | 'mask'; style: string }>([
   ['RADAR_1KM_RRAI', { kind: 'rain', style: 'Radar-Rain_Dis-14colors' }],
   ['RADAR_1KM_RSNO', { kind: 'snow', style: 'Radar-Snow_Dis-14colors' }],
-  ['RADAR_COVERAGE_RRAI.INV', { kind: 'veil', style: 'Radar-Coverage_Inv-LightGray' }],
+  ['RADAR_COVERAGE_RRAI.INV', { kind: 'mask', style: 'Radar-Coverage_Inv-LightGray' }],
 ]);
 
 function createRadarResponse(layerName: string, params: WmsParams, requestTime: Timestamp) {
@@ -37,8 +37,8 @@ function createRadarResponse(layerName: string, params: WmsParams, requestTime: 
   }
 
   const pixels =
-    layer.kind === 'veil'
-      ? drawVeil(raster)
+    layer.kind === 'mask'
+      ? drawMask(raster)
       : drawEchoes(raster, layer.kind, Date.parse(instant), requestTime);
   return createPngResponse(raster, pixels);
 }

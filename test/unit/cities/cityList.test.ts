@@ -44,7 +44,7 @@ test('major cities are listed largest first, down to 15,000 people', async () =>
   expect(populations.at(-1)).toBeGreaterThan(15_000);
 });
 
-test('major cities exclude neighbourhoods', async () => {
+test('major cities exclude neighborhoods', async () => {
   const names = (await listMajorCities()).map((city) => city.name);
 
   expect(names).toContain('Chicago');

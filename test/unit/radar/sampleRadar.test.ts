@@ -49,8 +49,8 @@ test.each([
   ['iqaluit', '#B5B5B580'],
   ['toronto', TRANSPARENT],
   ['vancouver', TRANSPARENT],
-])('the veil over %s is %s', async (cityId, expected) => {
+])('the mask over %s is %s', async (cityId, expected) => {
   const { source, fetchPixels } = await setUpSource();
-  const { getPixelAt } = await fetchPixels(source.veilTemplate, CITIES[cityId]);
+  const { getPixelAt } = await fetchPixels(source.maskTemplate, CITIES[cityId]);
   expect(getPixelAt(CITIES[cityId])).toBe(expected);
 });

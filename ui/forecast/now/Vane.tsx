@@ -7,10 +7,10 @@ import { usePalette } from '@/theme/appearance';
 import { TRANSITION_MS } from '@/theme/layout';
 import { ARROW_PATH } from '@/theme/mark';
 
+import { MotionView } from '../../motion/MotionView';
 import { useCanAnimate } from '../../motion/useCanAnimate';
 import { PageActiveContext } from '../pager/pageState';
 import { CompassDial, DIAL_SVG_PROPS } from './CompassDial';
-import { MotionView } from '../../motion/MotionView';
 
 /** A 45° sector under the arrow's tail. */
 const TAIL_SECTOR_PATH = 'M50 50L68.8 95.3A49 49 0 0 1 31.2 95.3Z';

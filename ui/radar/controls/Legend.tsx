@@ -16,19 +16,19 @@ const BAND_COUNT = RADAR_BANDS.length;
 interface LegendProps {
   layer: RadarLayer;
   units: Units;
-  /** Without the veil, an empty map may mean dry or out of range. */
-  hasVeil: boolean;
+  /** Without the mask, an empty map may mean dry or out of range. */
+  hasMask: boolean;
 }
 
-export function Legend({ layer, units, hasVeil }: LegendProps) {
+export function Legend({ layer, units, hasMask }: LegendProps) {
   const styles = useStyles();
   const rangeText = formatLegendRange(layer, units);
-  const veilText = hasVeil ? 'No radar coverage' : 'Coverage unknown';
-  const spokenVeilText = hasVeil ? `${veilText} in gray areas` : veilText;
+  const maskText = hasMask ? 'No radar coverage' : 'Coverage unknown';
+  const spokenMaskText = hasMask ? `${maskText} in gray areas` : maskText;
 
   return (
     <View style={styles.legend}>
-      <SpokenGroup label={`Legend, light to extreme ${layer}, ${rangeText}. ${spokenVeilText}`}>
+      <SpokenGroup label={`Legend, light to extreme ${layer}, ${rangeText}. ${spokenMaskText}`}>
         <View style={styles.bar}>
           <Svg
             width="100%"
@@ -59,9 +59,9 @@ export function Legend({ layer, units, hasVeil }: LegendProps) {
             {rangeText}
           </Text>
           <View style={styles.row}>
-            {hasVeil && <View style={styles.swatch} />}
+            {hasMask && <View style={styles.swatch} />}
             <Text variant="caption" tone="secondary">
-              {veilText}
+              {maskText}
             </Text>
           </View>
         </View>
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 1,
     borderRadius: 3,
     borderColor: palette.secondary,
-    backgroundColor: MAP_COLORS.veil,
+    backgroundColor: MAP_COLORS.mask,
   },
   credit: { fontSize: 10.5, lineHeight: 13, textAlign: 'center' },
 }));

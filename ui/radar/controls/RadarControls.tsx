@@ -87,7 +87,7 @@ export function RadarControls({ place, loop, playback, layer, onLayerChange }: R
           onSeek={playback.seekTo}
         />
       </View>
-      <Legend layer={layer} units={options.units} hasVeil={loop.veil.status !== 'failed'} />
+      <Legend layer={layer} units={options.units} hasMask={loop.mask.status !== 'failed'} />
     </View>
   );
 }

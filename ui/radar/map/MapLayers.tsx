@@ -1,5 +1,5 @@
 /**
- * The base map, with the veil, the echoes and the pin in a view above it. Every frame stays
+ * The base map, with the mask, the echoes and the pin in a view above it. Every frame stays
  * mounted and playback changes only opacities, so nothing reloads or flashes.
  */
 import { Suspense } from 'react';
@@ -13,7 +13,7 @@ import type { MapCamera } from '@/state/radar/useMapCamera';
 import type { RadarLoop } from '@/state/radar/useRadarLoop';
 import { useServices } from '@/state/services';
 import { TRANSITION_MS } from '@/theme/layout';
-import { ECHO_OPACITY, VEIL_OPACITY } from '@/theme/radar';
+import { ECHO_OPACITY, MASK_OPACITY } from '@/theme/radar';
 
 import { PlacePin } from './PlacePin';
 import { SlotImages } from './SlotImages';
@@ -43,7 +43,7 @@ export function MapLayers({ place, camera, padding, loop, shownTime }: MapLayers
         />
       </Suspense>
       <Animated.View style={[styles.overlay, animations.fade, { opacity: isMoving ? 0 : 1 }]}>
-        <SlotImages {...imageProps} slot={loop.veil} opacity={VEIL_OPACITY} />
+        <SlotImages {...imageProps} slot={loop.mask} opacity={MASK_OPACITY} />
         {loop.frames.map((frame) => (
           <SlotImages
             key={frame.time}

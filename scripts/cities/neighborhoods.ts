@@ -1,4 +1,4 @@
-/** Flags the neighbourhoods that GeoNames does not code as such, like Vancouver's West End. */
+/** Flags the neighborhoods that GeoNames does not code as such, like Vancouver's West End. */
 import { estimateTownRadiusKm, NAME_RADIUS_KM } from '@/sources/cities/describePosition';
 
 import { findNearbyPoints, type SourceCity } from './sourceCity';
@@ -20,14 +20,14 @@ function isPartOf(city: SourceCity, parent: SourceCity, distanceKm: number): boo
 }
 
 /** `cities` must be sorted by latitude. */
-export function flagNeighbourhoods(cities: SourceCity[]): SourceCity[] {
+export function flagNeighborhoods(cities: SourceCity[]): SourceCity[] {
   const parents = cities.filter(
-    (city) => city.population >= MIN_PARENT_POPULATION && !city.isNeighbourhood,
+    (city) => city.population >= MIN_PARENT_POPULATION && !city.isNeighborhood,
   );
   return cities.map((city) => {
     const hasParent = findNearbyPoints(parents, city, NAME_RADIUS_KM).some(({ item, distanceKm }) =>
       isPartOf(city, item, distanceKm),
     );
-    return hasParent ? { ...city, isNeighbourhood: true } : city;
+    return hasParent ? { ...city, isNeighborhood: true } : city;
   });
 }
