@@ -95,7 +95,8 @@ function FactRow({ title, value }: { title: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { alignItems: 'flex-start', paddingBottom: 8 },
+  // The overlap hides a seam above the header at fractional pixel densities.
+  toolbar: { alignItems: 'flex-start', marginBottom: -1, paddingBottom: 9 },
   back: { backgroundColor: 'rgba(0, 0, 0, 0.2)' },
   header: {
     gap: 6,
