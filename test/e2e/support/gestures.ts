@@ -10,6 +10,14 @@ export async function getCenter(locator: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** react-native-web reports `onLayout`, which gestures depend on, in a timer after a frame. */
+function waitForLayoutEvents(page: Page) {
+  return page.evaluate(async () => {
+    await new Promise((resolve) => new ResizeObserver(resolve).observe(document.body));
+    await new Promise((resolve) => window.setTimeout(resolve, 100));
+  });
+}
+
 /**
  * Drags a finger from `start` by `dx` and `dy`, and awaits `beforeRelease` with it still down.
  * `holdMs` rests the finger first: after a fling, Chromium swallows the next tap.
@@ -20,6 +28,7 @@ export async function dragByTouch(
   start,
   { dx = 0, dy = 0, holdMs = 0, stepCount = STEP_COUNT, beforeRelease = undefined },
 ) {
+  await waitForLayoutEvents(page);
   const session = await page.context().newCDPSession(page);
   const startMs = Date.now();
   const sendTouch = (type, step, touchPoints) =>
@@ -43,6 +52,7 @@ export async function dragByTouch(
 }
 
 export async function dragByMouse(page: Page, start, { dx = 0, dy = 0 }) {
+  await waitForLayoutEvents(page);
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(start.x + dx, start.y + dy, { steps: STEP_COUNT });
