@@ -24,6 +24,7 @@ test('resizing keeps the place, the open day and the scroll position', async ({ 
   await launchApp(page, { places, selectedId: 'winnipeg' });
   const dayRow = getDayRows(page).nth(3);
   await dayRow.tap();
+  await expect(page.getByRole('group', { name: /^Hours of/ })).toHaveCount(2);
   await dayRow.evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await expect(getHeading(page)).not.toBeInViewport();
   const getRowTop = async () => (await dayRow.boundingBox()).y;
