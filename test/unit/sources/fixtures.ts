@@ -6,6 +6,7 @@ import { createWmsException } from '@/dev/server/wms';
 import { createForecastProvider, type ForecastProviderOptions } from '@/sources/forecastProvider';
 import { createHttpClient } from '@/sources/http';
 
+import { createMemoryStore } from '../../support/memoryStore';
 import { startSampleServer } from '../../support/sampleServer';
 
 export const VISIBLE = { isVisible: true };
@@ -18,17 +19,6 @@ export function createPlace(name, lat, lon, timezone, countryCode?) {
 export const CHICAGO = createPlace('Chicago', 41.878, -87.63, 'America/Chicago', 'US');
 export const TORONTO = createPlace('Toronto', 43.653, -79.383, 'America/Toronto', 'CA');
 export const PARIS = createPlace('Paris', 48.853, 2.349, 'Europe/Paris', 'FR');
-
-export function createMemoryStore() {
-  const items = new Map<string, string>();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
-}
 
 /** The real HTTP client without a socket. `getBody` receives the path and query of a request. */
 export function createStubClient(getBody: (uri: string) => string | Promise<string>) {

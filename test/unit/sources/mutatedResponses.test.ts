@@ -19,10 +19,10 @@ import { SAMPLE_CREDENTIALS } from '@/dev/credentials';
 import { createForecastProvider } from '@/sources/forecastProvider';
 import { createWeatherKitProvider } from '@/sources/weatherkit/provider';
 
+import { createMemoryStore } from '../../support/memoryStore';
 import {
   CHICAGO,
   createClients,
-  createMemoryStore,
   createStubClient,
   HIDDEN,
   PARIS,
