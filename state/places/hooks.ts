@@ -22,10 +22,9 @@ const useCurrentPlace = () => useStore(useApp().stores.location, (state) => stat
 const useSavedPlace = (id: string | undefined) =>
   usePlaceList((list) => listSavedPlaces(list).find((place) => place.id === id));
 
-export const usePlaceActions = () => useStore(useApp().stores.places, (state) => state.actions);
+export const usePlaceActions = () => useApp().stores.places.getState().actions;
 
-export const useLocationActions = () =>
-  useStore(useApp().stores.location, (state) => state.actions);
+export const useLocationActions = () => useApp().stores.location.getState().actions;
 
 export const useLocationPermission = () =>
   useStore(useApp().stores.location, (state) => state.permission);

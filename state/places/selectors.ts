@@ -15,8 +15,8 @@ export function getShownPlaceId(
   list: PlaceList,
   permission: LocationPermission,
 ): string | undefined {
-  const placeIds = listPlaceIds(list, permission);
-  return placeIds.includes(list.selectedId) ? list.selectedId : placeIds[0];
+  const isAvailable = list.selectedId !== CURRENT_PLACE_ID || permission === 'granted';
+  return isAvailable ? list.selectedId : list.starred[0]?.id;
 }
 
 /** Every place that has coordinates, and so a forecast. */
