@@ -56,7 +56,6 @@ export function ChipStrip({ isOpaque = false }: { isOpaque?: boolean }) {
           <PlaceChip
             key={placeId}
             placeId={placeId}
-            isSelected={placeId === shownPlaceId}
             isOpaque={isOpaque}
             onWidthChange={setChipWidth}
           />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlaceForecast, useSummary } from '@/state/forecasts/hooks';
@@ -38,9 +38,11 @@ export function ForecastScreen() {
   );
 }
 
+/** A fade starts from the previous sky, so the first frame of a switch need not wait for it. */
 function ShownPlaceSky() {
   const { snapshot } = usePlaceForecast(useShownPlaceId());
-  return <SkyBackground sky={useSummary(snapshot)?.sky ?? DEFAULT_SKY} />;
+  const summary = useSummary(useDeferredValue(snapshot));
+  return <SkyBackground sky={summary?.sky ?? DEFAULT_SKY} />;
 }
 
 function NoPlacesMessage() {

@@ -11,6 +11,7 @@ import { useAllActiveAlerts } from '@/state/forecasts/hooks';
 import { useGetShownPlaceId, usePlaceIds, useShownPlaceId } from '@/state/places/hooks';
 
 import { useSwitchPlace } from '../../useSwitchPlace';
+import { PageActiveProvider } from './PageActiveProvider';
 import { PlacePage } from './PlacePage';
 import {
   createActivePlaceStore,
@@ -58,13 +59,14 @@ export function PlaceCarousel({ width }: { width: number }) {
         style={styles.carousel}
         renderItem={({ item: placeId, index }) => (
           // The carousel's own `keyExtractor` leaves a reordered page at its old offset.
-          <PlacePage
-            key={placeId}
-            placeId={placeId}
-            prerenderDelayMs={getPrerenderDelayMs(index)}
-            activePlaceStore={activePlaceStore}
-            otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}
-          />
+          // It also gives the root element a new `onLayout` on every switch, which defeats `memo`.
+          <PageActiveProvider key={placeId} placeId={placeId} store={activePlaceStore}>
+            <PlacePage
+              placeId={placeId}
+              prerenderDelayMs={getPrerenderDelayMs(index)}
+              otherPlaceAlert={findOtherPlaceAlert(alerts, placeId)}
+            />
+          </PageActiveProvider>
         )}
       />
       <SelectionSync carouselRef={carouselRef} activePlaceStore={activePlaceStore} />

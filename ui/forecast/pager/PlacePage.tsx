@@ -1,39 +1,44 @@
-import { memo, useDeferredValue, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 
 import type { Alert } from '@/core/alerts/types';
 import { useIsShownPlace } from '@/state/places/hooks';
 
-import { FocusableContext } from '../../focusableContext';
-import type { ActivePlaceStore } from './activePlaceStore';
-import { PageActiveContext } from './pageState';
 import { usePageElement } from './usePageElement';
 
 interface PlacePageProps {
   placeId: string;
   /** How long after mounting the page renders its content, unless it is shown sooner. */
   prerenderDelayMs: number;
-  activePlaceStore: ActivePlaceStore;
   otherPlaceAlert?: Alert;
 }
 
-/** Renders the shown page at once, and every other page ahead of time at low priority. */
+/** Subscribes to the place's data but not to the selection, so a switch does not re-render it. */
 export const PlacePage = memo(function PlacePage(props: PlacePageProps) {
-  const { placeId, prerenderDelayMs, activePlaceStore, otherPlaceAlert } = props;
-  const isShown = useIsShownPlace(placeId);
-  const isActive = useStore(activePlaceStore, (activeId) => activeId === placeId);
-  const [isPrerenderDue, setIsPrerenderDue] = useState(false);
+  const { placeId, prerenderDelayMs, otherPlaceAlert } = props;
   const page = usePageElement(placeId, otherPlaceAlert);
-  const deferredPage = useDeferredValue(isPrerenderDue || isShown ? page : null);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsPrerenderDue(true), prerenderDelayMs);
-    return () => clearTimeout(timer);
-  }, [prerenderDelayMs]);
-
   return (
-    <PageActiveContext value={isActive}>
-      <FocusableContext value={isActive}>{isShown ? page : deferredPage}</FocusableContext>
-    </PageActiveContext>
+    <Prerender placeId={placeId} delayMs={prerenderDelayMs}>
+      {page}
+    </Prerender>
   );
 });
+
+interface PrerenderProps {
+  placeId: string;
+  delayMs: number;
+  children: ReactElement;
+}
+
+/** Renders `children` at once while the place is shown, and otherwise at low priority. */
+function Prerender({ placeId, delayMs, children }: PrerenderProps) {
+  const isShown = useIsShownPlace(placeId);
+  const [isDue, setIsDue] = useState(false);
+  const deferredChildren = useDeferredValue(isDue || isShown ? children : null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+
+  return isShown ? children : deferredChildren;
+}
