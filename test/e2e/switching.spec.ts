@@ -2,7 +2,14 @@ import { PLACES, TWENTY_PLACES } from '../support/cities';
 import { launchApp, restartApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
-import { getButton, getChip, getConditions, getHeading, getReading } from './support/locators';
+import {
+  getButton,
+  getChip,
+  getConditions,
+  getDayRows,
+  getHeading,
+  getReading,
+} from './support/locators';
 import { editWeatherKit, recordRequests } from './support/network';
 
 test.use({ reducedMotion: 'no-preference' });
@@ -42,6 +49,31 @@ test('a swipe shows the neighbor under the finger, then selects it', async ({ pa
   await dragByTouch(page, { x: 330, y: 250 }, { dx: -260, beforeRelease });
 
   await expectShownPlace(page, 'Paris');
+});
+
+test('a neighbor whose first day is collapsed is drawn down to its last day', async ({ page }) => {
+  await editWeatherKit(page, (json) => delete json.forecastNextHour);
+  await launchOnPlace(page, 'winnipeg');
+  await getDayRows(page).first().tap();
+  const lastDayLabel = await getDayRows(page).last().getAttribute('aria-label');
+  await getChip(page, 'Paris').tap();
+  await expect(getReading(page, /^Pressure/)).toBeVisible();
+
+  const beforeRelease = () => expect(page.getByLabel(lastDayLabel)).toBeInViewport();
+  await dragByTouch(page, { x: 60, y: 250 }, { dx: 150, beforeRelease });
+});
+
+test('a neighbor with only two days is drawn down to its details', async ({ page }) => {
+  await editWeatherKit(page, (json, url) => {
+    delete json.forecastNextHour;
+    json.forecastDaily.days.splice(2);
+    if (url.includes(`/${PLACES.buffalo.lat}/`)) json.currentWeather.uvIndex = 13;
+  });
+  await page.setViewportSize({ width: 430, height: 932 });
+  await launchOnPlace(page, 'winnipeg');
+
+  const beforeRelease = () => expect(page.getByLabel(/^UV index 13/)).toBeInViewport();
+  await dragByTouch(page, { x: 30, y: 250 }, { dx: 380, beforeRelease });
 });
 
 test('a drag past halfway switches place even if the finger rests before it lifts', async ({

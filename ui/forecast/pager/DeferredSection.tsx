@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { PageCompleteContext } from './pageState';
 
 interface DeferredSectionProps {
-  /** The least distance from the top of the window at which `children` can start. */
+  /** The least distance from the window's top to `children`, at the default text size. */
   minTop: number;
   children: ReactNode;
 }
@@ -12,6 +12,7 @@ interface DeferredSectionProps {
 /** Omits `children` from an incomplete page, if the window is too short to show them. */
 export function DeferredSection({ minTop, children }: DeferredSectionProps) {
   const isComplete = use(PageCompleteContext);
-  const { height } = useWindowDimensions();
-  return isComplete || height > minTop ? children : null;
+  const { height, fontScale } = useWindowDimensions();
+  const canBeInView = height > minTop * Math.min(fontScale, 1);
+  return isComplete || canBeInView ? children : null;
 }

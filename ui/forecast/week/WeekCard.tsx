@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { deriveDays, type DayView } from '@/core/forecast/days';
 import { deriveHours } from '@/core/forecast/hours';
-import { useHasNextHour } from '@/state/forecasts/hooks';
+import type { LocalDate } from '@/core/time';
 import { CARD_PADDING } from '@/theme/layout';
 
 import { Card, Divider } from '../../Card';
@@ -12,40 +10,42 @@ import { DeferredSection } from '../pager/DeferredSection';
 import type { ForecastCardProps } from '../types';
 import { DaySummary } from './DaySummary';
 import { HourlyCells } from './HourlyCells';
+import type { WeekRow } from './useWeekRows';
 
-/** The chips, the conditions, the wind, this card's title and today's hours. */
-const MIN_HEIGHT_ABOVE_ROWS = 560;
-const NEXT_HOUR_HEIGHT = 155;
-const DAY_ROW_HEIGHT = 54;
+interface WeekCardProps extends ForecastCardProps {
+  rows: WeekRow[];
+  onExpandedChange(date: LocalDate, isExpanded: boolean): void;
+}
 
-export function WeekCard(props: ForecastCardProps) {
-  const { snapshot, moment, options } = props;
-  const days = deriveDays(snapshot.daily, moment.date, options.units);
-  const rowsTop = MIN_HEIGHT_ABOVE_ROWS + (useHasNextHour(snapshot) ? NEXT_HOUR_HEIGHT : 0);
-  if (days.length === 0) return null;
+export function WeekCard({ rows, ...dayProps }: WeekCardProps) {
+  if (rows.length === 0) return null;
 
   return (
     <Card style={styles.card}>
       <View style={styles.title}>
-        <CardTitle title={`${days.length}-day forecast`} icon="calendar-clear-outline" />
+        <CardTitle title={`${rows.length}-day forecast`} icon="calendar-clear-outline" />
       </View>
-      {days.map((day, index) => (
-        <DeferredSection key={day.date} minTop={index === 0 ? 0 : rowsTop + index * DAY_ROW_HEIGHT}>
+      {rows.map(({ day, isExpanded, minTop }, index) => (
+        <DeferredSection key={day.date} minTop={minTop}>
           {index > 0 && <Divider variant="inset" />}
-          <ExpandableDay {...props} day={day} />
+          <ExpandableDay {...dayProps} day={day} isExpanded={isExpanded} />
         </DeferredSection>
       ))}
     </Card>
   );
 }
 
-/** Days open independently, so that opening one never moves it from under the finger. */
-function ExpandableDay({ day, snapshot, moment, options }: ForecastCardProps & { day: DayView }) {
-  const [userChoice, setUserChoice] = useState<boolean>();
-  const isExpanded = userChoice ?? day.date === moment.date;
+type ExpandableDayProps = Omit<WeekCardProps, 'rows'> & Omit<WeekRow, 'minTop'>;
+
+function ExpandableDay(props: ExpandableDayProps) {
+  const { day, isExpanded, snapshot, moment, options, onExpandedChange } = props;
   return (
     <>
-      <DaySummary day={day} isExpanded={isExpanded} onPress={() => setUserChoice(!isExpanded)} />
+      <DaySummary
+        day={day}
+        isExpanded={isExpanded}
+        onPress={() => onExpandedChange(day.date, !isExpanded)}
+      />
       {isExpanded && (
         <HourlyCells
           label={`Hours of ${day.monthAndDay}`}
