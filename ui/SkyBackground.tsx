@@ -24,7 +24,8 @@ export function SkyBackground({ sky }: { sky: Sky }) {
   const [layers, setLayers] = useState({ back: sky, front: sky, isFrontShown: false });
   const { back, front, isFrontShown } = layers;
   if (!isEqual(sky, isFrontShown ? front : back)) {
-    setLayers({ ...layers, [isFrontShown ? 'back' : 'front']: sky, isFrontShown: !isFrontShown });
+    const hiddenLayer = isFrontShown ? { back: sky } : { front: sky };
+    setLayers({ ...layers, ...hiddenLayer, isFrontShown: !isFrontShown });
   }
 
   return (

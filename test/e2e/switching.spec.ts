@@ -1,3 +1,5 @@
+import { PNG } from 'pngjs';
+
 import { PLACES, TWENTY_PLACES } from '../support/cities';
 import { launchApp, restartApp } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -12,12 +14,23 @@ import {
 } from './support/locators';
 import { editWeatherKit, recordRequests } from './support/network';
 
+const STORM_TOP_COLOR = [25, 26, 46];
+const CLEAR_DAY_TOP_COLOR = [14, 86, 174];
+
 test.use({ reducedMotion: 'no-preference' });
 
 async function expectShownPlace(page, name) {
   await expect(getChip(page, name)).toHaveAttribute('aria-selected', 'true');
   await expect(getHeading(page)).toHaveText(name);
   await expect(getConditions(page)).toBeInViewport({ ratio: 1 });
+}
+
+/** Compares the top left pixel, within the gradient's dithering. */
+async function expectSkyColor(page, rgb) {
+  const clip = { x: 0, y: 0, width: 1, height: 1 };
+  await expect
+    .poll(async () => [...PNG.sync.read(await page.screenshot({ clip })).data.subarray(0, 3)])
+    .toEqual(rgb.map((channel) => expect.closeTo(channel, -1)));
 }
 
 async function launchOnPlace(page, selectedId) {
@@ -35,6 +48,19 @@ test('a tap on a distant chip shows its forecast without a request', async ({ pa
 
   await expectShownPlace(page, 'Lima');
   expect(requests).toEqual([]);
+});
+
+test('the sky follows a switch, and the switch back', async ({ page }) => {
+  await editWeatherKit(page, (json, url) => {
+    const conditionCode = url.includes(`/${PLACES.paris.lat}/`) ? 'Thunderstorms' : 'Clear';
+    Object.assign(json.currentWeather, { conditionCode, daylight: true });
+  });
+  await launchOnPlace(page, 'winnipeg');
+
+  await getChip(page, 'Paris').tap();
+  await expectSkyColor(page, STORM_TOP_COLOR);
+  await getChip(page, 'Winnipeg').tap();
+  await expectSkyColor(page, CLEAR_DAY_TOP_COLOR);
 });
 
 test('the selected chip is scrolled into view at launch', async ({ page }) => {
