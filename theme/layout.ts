@@ -10,6 +10,16 @@ export const MIN_TOUCH_SIZE = 44;
 export const WIDE_LAYOUT_MIN_WIDTH = 700;
 export const MAX_COLUMN_WIDTH = 560;
 
+/** An icon beside text, as in the banners above a forecast. */
+export const BANNER_ROW = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 10,
+  paddingHorizontal: 14,
+  paddingVertical: 7,
+  borderRadius: BANNER_RADIUS,
+} as const;
+
 export const TRANSITION_MS = 180;
 
 /** Props that make a `LinearGradient` run from left to right. */

@@ -7,7 +7,7 @@ import { DOT_SEPARATOR, joinParts } from '@/core/text';
 import { useActiveAlerts } from '@/state/forecasts/hooks';
 import { useDisplayOptions, useNow } from '@/state/hooks';
 import { SEVERITY_COLORS } from '@/theme/colors';
-import { BANNER_RADIUS, MIN_TOUCH_SIZE } from '@/theme/layout';
+import { BANNER_ROW, MIN_TOUCH_SIZE } from '@/theme/layout';
 
 import { Icon } from '../Icon';
 import { openAlert } from '../navigation';
@@ -84,15 +84,7 @@ function AlertBanner({ alert, timezone, isCompact }: AlertBannerProps) {
 const styles = StyleSheet.create({
   list: { gap: 6 },
   compactList: { gap: 3 },
-  banner: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: BANNER_RADIUS,
-  },
+  banner: { ...BANNER_ROW, minHeight: MIN_TOUCH_SIZE },
   compactBanner: { paddingVertical: 4 },
   text: { flex: 1 },
   firstLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },

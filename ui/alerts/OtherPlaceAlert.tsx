@@ -4,7 +4,7 @@ import type { Alert } from '@/core/alerts/types';
 import { DOT_SEPARATOR, joinParts } from '@/core/text';
 import { usePlaceLabel } from '@/state/places/hooks';
 import { ON_SKY } from '@/theme/colors';
-import { BANNER_RADIUS, MIN_TOUCH_SIZE } from '@/theme/layout';
+import { BANNER_ROW, MIN_TOUCH_SIZE } from '@/theme/layout';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -35,14 +35,6 @@ export function OtherPlaceAlert({ alert }: { alert: Alert }) {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    borderRadius: BANNER_RADIUS,
-    backgroundColor: ON_SKY.scrim,
-  },
+  line: { ...BANNER_ROW, minHeight: MIN_TOUCH_SIZE, gap: 8, backgroundColor: ON_SKY.scrim },
   text: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import type { Timestamp } from '@/core/time';
 import { formatUpdateTime } from '@/core/timeFormat';
 import { useNow } from '@/state/hooks';
 import { ON_SKY } from '@/theme/colors';
-import { BANNER_RADIUS } from '@/theme/layout';
+import { BANNER_ROW } from '@/theme/layout';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -38,14 +38,6 @@ export function StatusBanner({ failure, fetchedAt, options }: StatusBannerProps)
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: BANNER_RADIUS,
-    backgroundColor: ON_SKY.scrim,
-  },
+  banner: { ...BANNER_ROW, backgroundColor: ON_SKY.scrim },
   text: { flex: 1 },
 });
