@@ -2,11 +2,12 @@ import { range } from 'es-toolkit';
 
 import type { Alert } from '@/core/alerts/types';
 import type { ForecastSnapshot } from '@/core/forecast/types';
-import { addLocalDays, getLocalDate, getLocalTimestamp, HOUR_MS, MINUTE_MS } from '@/core/time';
+import { MINUTE_MS } from '@/core/time';
 import { buildTimeline } from '@/core/widgets/timeline';
 import { WIDGET_THEME } from '@/theme/widgetTheme';
 
 import { PLACES } from '../../support/cities';
+import * as base from '../../support/snapshots';
 
 /** Tuesday 03:00 in Toronto. */
 export const FETCH_TIME = Date.parse('2026-05-12T03:00-04:00');
@@ -17,36 +18,34 @@ export function createSnapshot({
   fetchedAt = FETCH_TIME,
   ...overrides
 } = {}): ForecastSnapshot {
-  const { id, lat, lon, timezone } = place;
-  const today = getLocalDate(fetchedAt, timezone);
+  const snapshot = base.createSnapshot(place, fetchedAt);
   return {
-    placeId: id,
-    coordinates: { lat, lon },
-    timezone,
-    fetchedAt,
-    source: 'weatherkit',
+    ...snapshot,
     current: { temperatureC: 20, isDaylight: false, conditionCode: 'Clear' },
-    hourly: range(7 * 24).map((index) => ({
-      time: getLocalTimestamp(today, 0, timezone) + index * HOUR_MS,
+    hourly: snapshot.hourly.map(({ time }, index) => ({
+      time,
       temperatureC: index,
       isDaylight: index % 24 >= 6 && index % 24 < 20,
       conditionCode: 'Clear',
     })),
-    daily: range(7).map((index) => ({
-      date: addLocalDays(today, index),
+    daily: snapshot.daily.map(({ date }, index) => ({
+      date,
       highC: 23 + index,
       lowC: 11 + index,
       conditionCode: 'Rain',
     })),
     alerts: [],
-    areAlertsChecked: true,
     ...overrides,
   };
 }
 
 export function createAlert(headline, severity, expires): Alert {
-  const id = `${headline} ${expires}`;
-  return { id, placeId: 'toronto', agency: 'Agency', effective: 0, headline, severity, expires };
+  return base.createAlert(FETCH_TIME, {
+    id: `${headline} ${expires}`,
+    headline,
+    severity,
+    expires,
+  });
 }
 
 /** The longest text in every field, and 50 alerts that expire one after the other. */
@@ -64,7 +63,7 @@ export function createLargestSnapshot(): ForecastSnapshot {
   return {
     ...snapshot,
     current: fields,
-    hourly: snapshot.hourly.map(({ time }) => ({ ...fields, time: time - 15 * MINUTE_MS })),
+    hourly: snapshot.hourly.map(({ time }) => ({ ...fields, time })),
     daily: snapshot.daily.map(({ date }) => ({ ...fields, date, highC: -40, lowC: -45 })),
     alerts: range(1, 51).map((index) =>
       createAlert('🌪'.repeat(500), 'unknown', FETCH_TIME + index * 23 * MINUTE_MS),
