@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 
 import { PLACES, TWENTY_PLACES } from '../support/cities';
-import { launchApp, restartApp } from './support/app';
+import { createStorageEntries, launchApp, restartApp, seedStorage } from './support/app';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
 import {
@@ -35,7 +35,7 @@ async function expectSkyColor(page, rgb) {
 
 async function launchOnPlace(page, selectedId) {
   await launchApp(page, { places: [PLACES.buffalo, PLACES.winnipeg, PLACES.paris], selectedId });
-  await expect(getChip(page, 'Paris')).toContainText('°');
+  await expect(page.getByRole('tab', { name: /degrees/ })).toHaveCount(4);
   await expectShownPlace(page, PLACES[selectedId].name);
   await expect(page.getByRole('group', { name: /^Hours of/ })).toBeVisible();
 }
@@ -87,6 +87,29 @@ test('a neighbor whose first day is collapsed is drawn down to its last day', as
 
   const beforeRelease = () => expect(page.getByLabel(lastDayLabel)).toBeInViewport();
   await dragByTouch(page, { x: 60, y: 250 }, { dx: 150, beforeRelease });
+});
+
+test('a page keeps its forecast when it is left while low-priority rendering lags', async ({
+  page,
+}) => {
+  // React schedules low-priority rendering through a message channel. Stalling it also stalls
+  // Playwright's clock, so this test installs none.
+  const stallRendering = () => page.evaluate(() => (MessagePort.prototype.postMessage = () => {}));
+  await editWeatherKit(page, async (json, url) => {
+    if (!url.includes(`/${PLACES.winnipeg.lat}/`)) return;
+    json.currentWeather.temperatureApparent = -60;
+    await expect(page.getByText('Île-de-France')).toBeAttached();
+    await stallRendering();
+  });
+  const places = [PLACES.winnipeg, PLACES.paris];
+  await seedStorage(page, await createStorageEntries({ places, selectedId: 'winnipeg' }));
+  await page.goto('/');
+  const winnipegConditions = page.getByLabel('feels like -60');
+  await expect(winnipegConditions).toBeVisible();
+  await getChip(page, 'Paris').tap();
+
+  await expect(getHeading(page)).toHaveText('Paris');
+  await expect(winnipegConditions).toBeAttached();
 });
 
 test('a neighbor with only two days is drawn down to its details', async ({ page }) => {

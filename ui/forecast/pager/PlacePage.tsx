@@ -33,12 +33,17 @@ interface PrerenderProps {
 function Prerender({ placeId, delayMs, children }: PrerenderProps) {
   const isShown = useIsShownPlace(placeId);
   const [isDue, setIsDue] = useState(false);
-  const deferredChildren = useDeferredValue(isDue || isShown ? children : null);
+  const deferredChildren = useDeferredValue(isDue ? children : undefined);
+
+  // `deferredChildren` is not rendered directly, because it can be older than what was last shown.
+  const [renderedChildren, setRenderedChildren] = useState<ReactElement>();
+  const canUpdate = isShown || deferredChildren === children;
+  if (canUpdate && renderedChildren !== children) setRenderedChildren(children);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsDue(true), delayMs);
     return () => clearTimeout(timer);
   }, [delayMs]);
 
-  return isShown ? children : deferredChildren;
+  return renderedChildren;
 }
