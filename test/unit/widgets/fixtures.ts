@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import type { Alert } from '@/core/alerts/types';
 import type { ForecastSnapshot } from '@/core/forecast/types';
-import { MINUTE_MS } from '@/core/time';
+import { getLocalTimestamp, HOUR_MS, MINUTE_MS } from '@/core/time';
 import { buildTimeline } from '@/core/widgets/timeline';
 import { WIDGET_THEME } from '@/theme/widgetTheme';
 
@@ -19,11 +19,13 @@ export function createSnapshot({
   ...overrides
 } = {}): ForecastSnapshot {
   const snapshot = base.createSnapshot(place, fetchedAt);
+  // Unlike the base's hours, these are off the UTC hour in a zone such as Kathmandu's.
+  const midnight = getLocalTimestamp(snapshot.daily[0].date, 0, place.timezone);
   return {
     ...snapshot,
     current: { temperatureC: 20, isDaylight: false, conditionCode: 'Clear' },
-    hourly: snapshot.hourly.map(({ time }, index) => ({
-      time,
+    hourly: range(7 * 24).map((index) => ({
+      time: midnight + index * HOUR_MS,
       temperatureC: index,
       isDaylight: index % 24 >= 6 && index % 24 < 20,
       conditionCode: 'Clear',
@@ -63,7 +65,7 @@ export function createLargestSnapshot(): ForecastSnapshot {
   return {
     ...snapshot,
     current: fields,
-    hourly: snapshot.hourly.map(({ time }) => ({ ...fields, time })),
+    hourly: snapshot.hourly.map(({ time }) => ({ ...fields, time: time - 15 * MINUTE_MS })),
     daily: snapshot.daily.map(({ date }) => ({ ...fields, date, highC: -40, lowC: -45 })),
     alerts: range(1, 51).map((index) =>
       createAlert('🌪'.repeat(500), 'unknown', FETCH_TIME + index * 23 * MINUTE_MS),
