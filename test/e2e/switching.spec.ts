@@ -1,7 +1,13 @@
 import { PNG } from 'pngjs';
 
 import { PLACES, TWENTY_PLACES } from '../support/cities';
-import { createStorageEntries, launchApp, restartApp, seedStorage } from './support/app';
+import {
+  createStorageEntries,
+  launchApp,
+  restartApp,
+  seedStorage,
+  START_TIME,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
 import {
@@ -93,7 +99,7 @@ test('a page keeps its forecast when it is left while low-priority rendering lag
   page,
 }) => {
   // React schedules low-priority rendering through a message channel. Stalling it also stalls
-  // Playwright's clock, so this test installs none.
+  // Playwright's clock, so this test sets only the date.
   const stallRendering = () => page.evaluate(() => (MessagePort.prototype.postMessage = () => {}));
   await editWeatherKit(page, async (json, url) => {
     if (!url.includes(`/${PLACES.winnipeg.lat}/`)) return;
@@ -102,6 +108,9 @@ test('a page keeps its forecast when it is left while low-priority rendering lag
     await stallRendering();
   });
   const places = [PLACES.winnipeg, PLACES.paris];
+  await page.addInitScript((time) => {
+    Date.now = () => time + Math.round(performance.now());
+  }, START_TIME);
   await seedStorage(page, await createStorageEntries({ places, selectedId: 'winnipeg' }));
   await page.goto('/');
   const winnipegConditions = page.getByLabel('feels like -60');
