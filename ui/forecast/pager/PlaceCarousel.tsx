@@ -59,7 +59,7 @@ export function PlaceCarousel({ width }: { width: number }) {
         style={styles.carousel}
         renderItem={({ item: placeId, index }) => (
           // The carousel's own `keyExtractor` leaves a reordered page at its old offset.
-          // It also gives the root element a new `onLayout` on every switch, which defeats `memo`.
+          // `PlacePage` is not the root element, which gets a new `onLayout` on every switch.
           <PageActiveProvider key={placeId} placeId={placeId} store={activePlaceStore}>
             <PlacePage
               placeId={placeId}
